@@ -23,7 +23,8 @@ export interface CalendarEntry {
   alarms: readonly number[];
 }
 
-export interface CalendarEvent extends CalendarEntry {
+/** It has no zone, because iOS reads one back only as an abbreviation. */
+export interface CalendarEvent extends Omit<CalendarEntry, 'timeZone'> {
   eventId: string;
 }
 
@@ -120,6 +121,8 @@ export interface DeviceFiles {
   share(file: OutgoingFile): Promise<void>;
   /** Resolves to null when the person backs out. */
   pick(): Promise<PickedFile | null>;
+  /** Deletes the copies that sharing and picking left on the phone. */
+  forget(): void;
 }
 
 export interface DeviceHaptics {
