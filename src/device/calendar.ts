@@ -34,7 +34,7 @@ async function writableCalendars() {
 function sourceThatTakesCalendars(calendars: ExpoCalendar[]) {
   return calendars
     .map((each) => each.source)
-    .find(({ type, name }) => type === SourceType.LOCAL || (type === SourceType.CALDAV && name === 'iCloud'));
+    .find(({ type, name }) => type === 'local' || (type === 'caldav' && name === 'iCloud'));
 }
 
 async function homesAmong(calendars: ExpoCalendar[]) {

@@ -46,6 +46,9 @@ class Event {
 }
 
 class Calendar {
+  async update(details) {
+    Object.assign(rowOf(phoneCalendar.calendars, this.id), details);
+  }
   async createEvent(details) {
     const row = { ...checked(details), id: `${++lastId}`, calendarId: this.id };
     phoneCalendar.events.push(row);
