@@ -1,0 +1,71 @@
+import * as z from 'zod';
+import { deliveryTime } from '../../../domain/alerts/preferences';
+import type { Notification } from '../../../domain/model/notifications';
+import type { Profile } from '../../../domain/model/people';
+import { DAY } from '../../../domain/time';
+import type { DeviceNotifications } from '../../device/types';
+import { selectInbox, selectProfile } from '../selectors/account';
+import { selectRecentCovers } from '../selectors/classes';
+import { selectAllLive } from '../selectors/lists';
+import type { Context } from '../store';
+import { accountPrefix, plainShelf, readStored, writeStored } from '../stored';
+import { scheduleReminders, toLocal } from './reminders';
+
+const memorySchema = z.object({
+  /** Whether alerts were on at the last look. What came while they were off is never shown. */
+  allowed: z.boolean(),
+  /** The Inbox at the last look, and which of it was unread. */
+  seen: z.array(z.string()),
+  unread: z.array(z.string()),
+  reminders: z.array(z.string()),
+});
+const FIRST_LOOK: z.infer<typeof memorySchema> = { allowed: false, seen: [], unread: [], reminders: [] };
+
+async function announce(
+  notifications: DeviceNotifications,
+  item: Notification,
+  profile: Profile,
+  now: number,
+) {
+  const at = deliveryTime(item, profile, now);
+  if (at === null) return;
+  const local = toLocal(item, profile);
+  await (at > now ? notifications.schedule({ ...local, at }) : notifications.show(local));
+}
+
+/** Shows each new Inbox item once, withdraws it when it is read, and keeps the reminders scheduled. */
+export async function reconcileAlerts(context: Context): Promise<void> {
+  const { notifications } = context.device;
+  const state = context.store.getState();
+  const profile = selectProfile(state);
+  if (!profile || !selectAllLive(state, ['profile', 'covers', 'inbox'])) return;
+
+  const shelf = plainShelf(context);
+  const key = `${accountPrefix(profile.id)}alerts`;
+  const last = (await readStored(shelf, key, memorySchema)) ?? FIRST_LOOK;
+  const allowed = (await notifications.permission()) === 'granted';
+  const now = context.clock.now();
+  const inbox = selectInbox(state);
+  const reminders = allowed
+    ? await scheduleReminders(
+        notifications,
+        { covers: selectRecentCovers(state), profile, now },
+        last.reminders,
+      )
+    : last.reminders;
+
+  const isNews = (item: Notification) =>
+    !item.read &&
+    !last.seen.includes(item.id) &&
+    now - item.created_at < DAY &&
+    !reminders.includes(toLocal(item, profile).id);
+
+  for (const item of [...inbox].reverse()) {
+    if (item.read && last.unread.includes(item.id)) await notifications.cancel(toLocal(item, profile).id);
+    else if (allowed && last.allowed && isNews(item)) await announce(notifications, item, profile, now);
+  }
+
+  const seen = inbox.map(({ id }) => id);
+  const unread = inbox.filter(({ read }) => !read).map(({ id }) => id);
+  await writeStored(shelf, key, { allowed, seen, unread, reminders });
+}
