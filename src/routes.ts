@@ -21,7 +21,8 @@ export type StackRoutes = {
   SignIn: undefined;
   RequestCode: { email?: string; forgotPassword?: boolean };
   EnterCode: { email: string; code?: string; forgotPassword?: boolean };
-  ProveAddress: { email?: string; code?: string } | undefined;
+  ProveAddress: { email?: string; code?: string; sendNow?: boolean };
+  Starting: undefined;
   FirstRun: undefined;
 
   // Requests
@@ -53,7 +54,8 @@ export type StackRoutes = {
   // Settings
   Settings: undefined;
   Profile: undefined;
-  Password: { forgotten?: boolean } | undefined;
+  Password: undefined;
+  NewPassword: undefined;
   AlertSettings: undefined;
   Privacy: undefined;
   DeleteAccount: undefined;

@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
 import { Icon, TAB_BAR_HEIGHT, tabBarOffset, Text, Touch, type IconName } from '../components/common';
 import type { TabRoutes } from '../routes';
+import { selectUnreadCount, useAppSelector } from '../store';
 import { floatingShadow, radius, space, useTheme } from '../theme';
 
 const tabIcons: Record<keyof TabRoutes, IconName> = {
@@ -12,7 +13,8 @@ const tabIcons: Record<keyof TabRoutes, IconName> = {
   Groups: 'groups',
 };
 
-export function TabBar({ state, navigation, insets, unread }: BottomTabBarProps & { unread: number }) {
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const unread = useAppSelector(selectUnreadCount);
   const { colors } = useTheme();
   return (
     <View role="navigation" style={[styles.dock, { bottom: tabBarOffset(insets.bottom) }]}>

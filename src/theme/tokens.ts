@@ -112,3 +112,7 @@ export function formatColor(format: string) {
   const hash = letters.reduce((sum, letter) => (sum * 31 + letter.charCodeAt(0)) % 1009, 0);
   return dotColors[hash % dotColors.length];
 }
+
+export const accentNames = Object.keys(accents) as AccentName[];
+
+export const accentNamed = (name: string) => accentNames.find((known) => known === name) ?? 'indigo';

@@ -24,3 +24,4 @@ export * from './SummaryCard';
 export * from './Text';
 export * from './Touch';
 export * from './useAnnouncement';
+export * from './useLeaveGuard';
