@@ -31,7 +31,7 @@ const member = group.extend({ user_id: userIdInput });
 const invite = z.object({ invite_id: idInput });
 const request = z.object({ request_id: idInput });
 const seenRequest = request.extend({ revision: z.int().min(0) });
-const posting = requestFieldsInput.extend(request.shape);
+const posting = requestFieldsInput.extend({ ...request.shape, sos: z.boolean().default(false) });
 
 /** Every callable, with its input. */
 export const ACTIONS = {
@@ -84,7 +84,12 @@ export const ACTIONS = {
   saveDraft: draftFieldsInput.extend(request.shape),
   discardDraft: request,
   publishRequest: posting,
-  publishRequests: z.object({ classes: cappedList(posting, LIMITS.classesPerPost, 'too_many_classes') }),
+  publishRequests: z.object({
+    classes: cappedList(posting, LIMITS.classesPerPost, 'too_many_classes').refine(
+      (classes) => new Set(classes.map((each) => each.request_id)).size === classes.length,
+      'Each class needs an id of its own.',
+    ),
+  }),
   editRequest: editFieldsInput.extend(seenRequest.shape),
   sendSos: request,
   cancelRequest: request,

@@ -36,7 +36,7 @@ const MOST_DAYS_BY_WEEK = 42;
 export function slicesOf(period: Period) {
   const byWeek = daysIn(period) <= MOST_DAYS_BY_WEEK;
   const slices: (Period & { label: string })[] = [];
-  for (let { from } = period; from <= period.to; ) {
+  for (let { from } = period; from <= period.to;) {
     const end = byWeek ? shiftDate(from, 6) : wholeMonth(monthOf({ date: from })).to;
     const to = end < period.to ? end : period.to;
     const label = byWeek ? `${formatDate(from, 'd')}–${formatDate(to, 'd')}` : formatDate(from, 'MMM');

@@ -11,6 +11,8 @@ interface KindRules {
   gathers?: true;
   /** Delivery is dropped once the request is in none of these states. */
   mattersWhile: ClassRequest['status'][];
+  /** Delivery is also dropped once the substitute confirms. */
+  whileUnconfirmed?: true;
 }
 
 const OPEN_CLASSES = 'New requests';
@@ -21,20 +23,20 @@ const REMINDERS = 'Reminders about my covers';
 export const KINDS: Record<NotificationKind, KindRules> = {
   new_request: { topic: OPEN_CLASSES, gathers: true, mattersWhile: ['open'] },
   nudge: { topic: 'Requests that are still open', gathers: true, mattersWhile: ['open'] },
-  sos: { priority: 'high', mattersWhile: ['open'] },
+  sos: { priority: 'high', gathers: true, mattersWhile: ['open'] },
   claimed: { topic: CLAIMS, mattersWhile: ['claimed'] },
   confirmed: { topic: CLAIMS, mattersWhile: ['claimed'] },
   released: { mattersWhile: ['open'] },
   reopened: { mattersWhile: ['open', 'claimed', 'cancelled'] },
   cancelled: { mattersWhile: ['cancelled'] },
   edited: { mattersWhile: ['claimed'] },
-  cant_make_it: { priority: 'high', mattersWhile: ['claimed'] },
+  cant_make_it: { priority: 'high', mattersWhile: ['claimed'], whileUnconfirmed: true },
   substitute_left: { mattersWhile: ['claimed'] },
   poster_left: { topic: WARNINGS, gathers: true, mattersWhile: ['cancelled'] },
   uncovered: { topic: WARNINGS, mattersWhile: ['open'] },
-  not_confirmed: { topic: WARNINGS, mattersWhile: ['claimed'] },
+  not_confirmed: { topic: WARNINGS, mattersWhile: ['claimed'], whileUnconfirmed: true },
   expired: { topic: WARNINGS, mattersWhile: ['expired'] },
-  still_on: { topic: REMINDERS, mattersWhile: ['claimed'] },
+  still_on: { topic: REMINDERS, mattersWhile: ['claimed'], whileUnconfirmed: true },
   reminder_ack: { topic: REMINDERS, mattersWhile: ['completed'] },
   no_show: { topic: REMINDERS, mattersWhile: ['completed'] },
   invite: { topic: 'Invites', mattersWhile: [] },

@@ -43,6 +43,7 @@ export const inviteSchema = z.object({
   status: z.enum(['pending', 'accepted', 'declined', 'revoked']),
   created_at: z.number(),
   sent_at: z.number(),
+  resent: z.boolean().default(false),
   lapses_at: z.number(),
 });
 export type Invite = z.infer<typeof inviteSchema>;

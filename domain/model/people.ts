@@ -1,30 +1,32 @@
 import * as z from 'zod';
+import { formatsInput } from '../inputs';
+import { oneLine } from '../text';
 import { isTimeZone } from '../time';
 
 // Every stored time is UTC milliseconds. Wall-clock times are `HH:mm` and dates `yyyy-MM-dd`.
 
 const wallClock = z.iso.time({ precision: -1 });
 
-/** `profiles/{uid}` */
+/** `profiles/{uid}`. A client writes it, so a bad field falls back rather than fail a colleague's action. */
 export const profileSchema = z.object({
   id: z.string(),
-  display_name: z.string(),
-  formats: z.array(z.string()),
+  display_name: z.string().overwrite(oneLine),
+  formats: formatsInput.catch([]),
   timezone: z.string().refine(isTimeZone).catch('UTC'),
-  hour12: z.boolean().default(true),
-  push_token: z.string().nullable().default(null),
-  calendar_sync: z.boolean().default(true),
-  phone: z.string().nullable().default(null),
+  hour12: z.boolean().catch(true),
+  push_token: z.string().nullable().catch(null),
+  calendar_sync: z.boolean().catch(true),
+  phone: z.string().nullable().catch(null),
   /** Notification kinds that this person does not want by mail. */
-  mail_off: z.array(z.string()).default([]),
-  muted_groups: z.array(z.string()).default([]),
-  quiet_hours: z.object({ from: wallClock, until: wallClock }).nullable().default(null),
+  mail_off: z.array(z.string()).catch([]),
+  muted_groups: z.array(z.string()).catch([]),
+  quiet_hours: z.object({ from: wallClock, until: wallClock }).nullable().catch(null),
   /** Periods of time off, at most 20. */
-  away: z.array(z.object({ from: z.number(), until: z.number() })).default([]),
+  away: z.array(z.object({ from: z.number(), until: z.number() })).catch([]),
   /** Groups in which this person, as an admin, is told of each claim. */
-  watched_groups: z.array(z.string()).default([]),
-  blocked_inviters: z.array(z.string()).default([]),
-  created_at: z.number(),
+  watched_groups: z.array(z.string()).catch([]),
+  blocked_inviters: z.array(z.string()).catch([]),
+  created_at: z.number().catch(0),
 });
 export type Profile = z.infer<typeof profileSchema>;
 

@@ -26,10 +26,9 @@ export const FIELD_LABELS = {
 export type FieldName = keyof typeof FIELD_LABELS;
 export const FIELD_NAMES = Object.keys(FIELD_LABELS) as FieldName[];
 
-const fields = {
+const required = {
   group_id: z.uuid('Group is required.'),
   studio: lineInput(FIELD_LABELS.studio),
-  address: paragraphInput(FIELD_LABELS.address),
   title: lineInput(FIELD_LABELS.title),
   format: lineInput(FIELD_LABELS.format, LIMITS.format).overwrite(tidyFormat),
   starts_at: z.iso
@@ -41,57 +40,48 @@ const fields = {
     LIMITS.maxDuration,
     ' minutes',
   ),
-  level: z.enum(LEVELS, 'Level must be all, beginner, intermediate or advanced.'),
-  expected_attendance: wholeNumberInput(FIELD_LABELS.expected_attendance, 0, LIMITS.attendance),
-  pay_minor: z
-    .int('Pay must be a whole number of minor units.')
-    .min(0, 'Pay cannot be negative.')
-    .max(LIMITS.payMinor, 'Pay is too large.'),
-  door_code: paragraphInput(FIELD_LABELS.door_code),
-  regulars_notes: paragraphInput(FIELD_LABELS.regulars_notes),
-  music: paragraphInput(FIELD_LABELS.music),
-  mat_orientation: paragraphInput(FIELD_LABELS.mat_orientation),
-  notes: paragraphInput(FIELD_LABELS.notes),
 };
-type Fields = typeof fields;
 
-const REQUIRED = ['group_id', 'studio', 'title', 'format', 'starts_at', 'duration_min'] as const;
-const OPTIONAL = [
-  'address',
-  'expected_attendance',
-  'pay_minor',
-  'door_code',
-  'regulars_notes',
-  'music',
-  'mat_orientation',
-  'notes',
-] as const;
+const blank = <Schema extends z.ZodType>(schema: Schema) => orBlank(schema).default(null);
 
-type Blankable<Name extends FieldName> = z.ZodType<
-  z.output<Fields[Name]> | null,
-  z.input<Fields[Name]> | string | null
->;
-
-const blankable = <Name extends FieldName>(names: readonly Name[]) =>
-  Object.fromEntries(names.map((name) => [name, orBlank(fields[name])])) as { [N in Name]: Blankable<N> };
-
-const blankByDefault = <Name extends FieldName>(names: readonly Name[]) =>
-  Object.fromEntries(names.map((name) => [name, orBlank(fields[name]).default(null)])) as {
-    [N in Name]: z.ZodDefault<Blankable<N>>;
-  };
+const optional = {
+  level: z.enum(LEVELS, 'Level must be all, beginner, intermediate or advanced.').default('all'),
+  address: blank(paragraphInput(FIELD_LABELS.address)),
+  expected_attendance: blank(wholeNumberInput(FIELD_LABELS.expected_attendance, 0, LIMITS.attendance)),
+  pay_minor: blank(
+    z
+      .int('Pay must be a whole number of minor units.')
+      .min(0, 'Pay cannot be negative.')
+      .max(LIMITS.payMinor, 'Pay is too large.'),
+  ),
+  door_code: blank(paragraphInput(FIELD_LABELS.door_code)),
+  regulars_notes: blank(paragraphInput(FIELD_LABELS.regulars_notes)),
+  music: blank(paragraphInput(FIELD_LABELS.music)),
+  mat_orientation: blank(paragraphInput(FIELD_LABELS.mat_orientation)),
+  notes: blank(paragraphInput(FIELD_LABELS.notes)),
+};
 
 /** A class as it is posted. `starts_at` goes in as ISO 8601 and comes out as milliseconds. */
-export const requestFieldsInput = z.object({
-  ...fields,
-  ...blankByDefault(OPTIONAL),
-  level: fields.level.default('all'),
-});
+export const requestFieldsInput = z.object({ ...required, ...optional });
 export type RequestFields = z.output<typeof requestFieldsInput>;
 
-export const draftFieldsInput = requestFieldsInput.extend(blankByDefault(REQUIRED));
+export const draftFieldsInput = requestFieldsInput.extend({
+  group_id: blank(required.group_id),
+  studio: blank(required.studio),
+  title: blank(required.title),
+  format: blank(required.format),
+  starts_at: blank(required.starts_at),
+  duration_min: blank(required.duration_min),
+});
+
+const withoutDefaults = Object.fromEntries(
+  Object.entries(optional).map(([name, field]) => [name, field.unwrap()]),
+) as {
+  [Name in keyof typeof optional]: ReturnType<(typeof optional)[Name]['unwrap']>;
+};
 
 /** A field left out stays as it is; a blank one is cleared. */
-export const editFieldsInput = z.object({ ...fields, ...blankable(OPTIONAL) }).partial();
+export const editFieldsInput = z.object({ ...required, ...withoutDefaults }).partial();
 
 /** The rules on a start that depend on the clock. */
 export function startRefusal(startsAt: number, now: number): Refusal | null {
