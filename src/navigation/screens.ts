@@ -1,5 +1,17 @@
 import type { ComponentType } from 'react';
 import type { ScreenProps, StackRoutes, TabRoutes } from '../routes';
+import { GroupScreen } from '../screens/Groups/GroupScreen';
+import { GroupSettingsScreen } from '../screens/Groups/GroupSettingsScreen';
+import { GroupsScreen } from '../screens/Groups/GroupsScreen';
+import { InviteScreen } from '../screens/Groups/InviteScreen';
+import { MemberScreen } from '../screens/Groups/MemberScreen';
+import { MembersScreen } from '../screens/Groups/MembersScreen';
+import { AlertSettingsScreen } from '../screens/Settings/AlertSettingsScreen';
+import { DeleteAccountScreen } from '../screens/Settings/DeleteAccountScreen';
+import { NewPasswordScreen, PasswordScreen } from '../screens/Settings/PasswordScreen';
+import { PrivacyScreen } from '../screens/Settings/PrivacyScreen';
+import { ProfileScreen } from '../screens/Settings/ProfileScreen';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 
 export type StackScreens = { [Name in keyof StackRoutes]?: ComponentType<ScreenProps<Name>> };
 
@@ -9,6 +21,7 @@ export const tabScreens: Partial<Record<keyof TabRoutes, ComponentType>> = {
   // Calendar, Inbox
 
   // Groups
+  Groups: GroupsScreen,
 };
 
 export const stackScreens: StackScreens = {
@@ -17,6 +30,18 @@ export const stackScreens: StackScreens = {
   // Reports
 
   // Groups and settings
+  Group: GroupScreen,
+  GroupSettings: GroupSettingsScreen,
+  Invite: InviteScreen,
+  Member: MemberScreen,
+  Members: MembersScreen,
+  AlertSettings: AlertSettingsScreen,
+  DeleteAccount: DeleteAccountScreen,
+  Password: PasswordScreen,
+  Privacy: PrivacyScreen,
+  Profile: ProfileScreen,
+  Settings: SettingsScreen,
+  NewPassword: NewPasswordScreen,
 };
 
 /** These show a sheet over the screen that opened them. */

@@ -5,14 +5,14 @@ import { Banner } from './Banner';
 import { ClearanceContext } from './frame';
 import { Column } from './layout';
 import { SectionHeading, type SectionHeadingProps } from './SectionHeading';
-import { EmptyState, ErrorState, LoadingState, type EmptyStateProps } from './states';
+import { Placeholder, type PlaceholderProps } from './states';
 
 export interface ListSection<Item> extends Partial<SectionHeadingProps> {
   key: string;
   data: readonly Item[];
 }
 
-interface Props<Item> {
+interface Props<Item> extends PlaceholderProps {
   /** Give `items` or `sections`. Empty sections are left out. */
   items?: readonly Item[];
   sections?: readonly ListSection<Item>[];
@@ -20,10 +20,6 @@ interface Props<Item> {
   renderItem: (item: Item) => ReactElement | null;
   header?: ReactNode;
   footer?: ReactNode;
-  empty?: EmptyStateProps;
-  loading?: boolean;
-  error?: string | null;
-  onRetry?: () => unknown;
   onEndReached?: () => void;
 }
 
@@ -36,13 +32,6 @@ export function List<Item>(props: Props<Item>) {
     [sections, items],
   );
   const errorAboveRows = shown.length > 0 ? error : null;
-  const placeholder = error ? (
-    <ErrorState message={error} onRetry={onRetry} />
-  ) : loading ? (
-    <LoadingState />
-  ) : (
-    empty && <EmptyState {...empty} />
-  );
 
   return (
     <SectionList<Item, ListSection<Item>>
@@ -69,7 +58,7 @@ export function List<Item>(props: Props<Item>) {
         ) : null
       }
       ListFooterComponent={footer ? <Column style={styles.footer}>{footer}</Column> : null}
-      ListEmptyComponent={placeholder}
+      ListEmptyComponent={<Placeholder empty={empty} loading={loading} error={error} onRetry={onRetry} />}
       onEndReached={props.onEndReached}
       stickySectionHeadersEnabled={false}
       windowSize={7}

@@ -54,3 +54,17 @@ const styles = StyleSheet.create({
   state: { paddingVertical: space.xxl, paddingHorizontal: space.lg },
   words: { width: '100%', maxWidth: 320 },
 });
+
+export interface PlaceholderProps {
+  empty?: EmptyStateProps;
+  loading?: boolean;
+  error?: string | null;
+  onRetry?: () => unknown;
+}
+
+/** What stands where there is nothing to show. */
+export function Placeholder({ empty, loading, error, onRetry }: PlaceholderProps) {
+  if (error) return <ErrorState message={error} onRetry={onRetry} />;
+  if (loading) return <LoadingState />;
+  return empty ? <EmptyState {...empty} /> : null;
+}

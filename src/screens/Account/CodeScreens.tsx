@@ -3,11 +3,11 @@ import { useForm } from 'react-hook-form';
 import { ACTIONS } from '../../../domain/actions';
 import { CodeForm } from '../../components/CodeForm';
 import { Column, Screen, Text, TextField } from '../../components/common';
+import { emailField } from '../../components/credentialFields';
 import { Submit } from '../../components/Submit';
 import { useOpenPath } from '../../links';
 import type { ScreenProps } from '../../routes';
 import { selectAccount, useAction, useAppSelector } from '../../store';
-import { emailField } from './emailField';
 import { WayOut } from './WayOut';
 
 export function RequestCodeScreen({ navigation, route }: ScreenProps<'RequestCode'>) {

@@ -2,11 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { signInInput, signUpInput } from '../../../domain/accountInputs';
-import { LIMITS } from '../../../domain/limits';
 import { Button, Column, Screen, TextField } from '../../components/common';
+import { currentPasswordField, emailField, newPasswordField } from '../../components/credentialFields';
 import { Submit } from '../../components/Submit';
 import { useAction } from '../../store';
-import { emailField } from './emailField';
 
 function CredentialsScreen({ isNew }: { isNew: boolean }) {
   const navigation = useNavigation();
@@ -33,10 +32,7 @@ function CredentialsScreen({ isNew }: { isNew: boolean }) {
           control={control}
           name="password"
           label="Password"
-          hint={isNew ? `${LIMITS.password} characters or more.` : undefined}
-          secureTextEntry
-          autoCapitalize="none"
-          autoComplete={isNew ? 'new-password' : 'current-password'}
+          {...(isNew ? newPasswordField : currentPasswordField)}
           returnKeyType="go"
           onSubmitEditing={submit}
         />

@@ -1,8 +1,0 @@
-export const emailField = {
-  name: 'email',
-  label: 'Email',
-  inputMode: 'email',
-  autoComplete: 'email',
-  autoCapitalize: 'none',
-  autoCorrect: false,
-} as const;
