@@ -1,5 +1,11 @@
 import type { ComponentType } from 'react';
 import type { ScreenProps, StackRoutes, TabRoutes } from '../routes';
+import { CalendarScreen } from '../screens/Calendar/CalendarScreen';
+import { InboxScreen } from '../screens/Inbox/InboxScreen';
+import { BoardScreen } from '../screens/Reports/BoardScreen';
+import { GiveAndTakeScreen } from '../screens/Reports/GiveAndTakeScreen';
+import { InsightsScreen } from '../screens/Reports/InsightsScreen';
+import { MyCoversScreen } from '../screens/Reports/MyCoversScreen';
 import { GroupScreen } from '../screens/Groups/GroupScreen';
 import { GroupSettingsScreen } from '../screens/Groups/GroupSettingsScreen';
 import { GroupsScreen } from '../screens/Groups/GroupsScreen';
@@ -18,7 +24,8 @@ export type StackScreens = { [Name in keyof StackRoutes]?: ComponentType<ScreenP
 export const tabScreens: Partial<Record<keyof TabRoutes, ComponentType>> = {
   // Dashboard, Feed
 
-  // Calendar, Inbox
+  Calendar: CalendarScreen,
+  Inbox: InboxScreen,
 
   // Groups
   Groups: GroupsScreen,
@@ -28,6 +35,10 @@ export const stackScreens: StackScreens = {
   // Requests and timetable
 
   // Reports
+  Board: BoardScreen,
+  Insights: InsightsScreen,
+  GiveAndTake: GiveAndTakeScreen,
+  MyCovers: MyCoversScreen,
 
   // Groups and settings
   Group: GroupScreen,

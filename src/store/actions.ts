@@ -6,6 +6,7 @@ import { acknowledgeCover } from '../repositories/covers';
 import { markAllRead, markRead } from '../repositories/notifications';
 import { pass, unpass } from '../repositories/passes';
 import { createProfile, type ProfileChanges, updateProfile } from '../repositories/profiles';
+import { markPaid } from '../repositories/reports';
 import { deleteSavedClass, deleteStudio, saveClass } from '../repositories/timetable';
 import { allow, offerPermissions, turnOnCalendar } from './permissions';
 import { withdrawPushToken } from './reconcile/profile';
@@ -50,6 +51,7 @@ const CLIENT_ACTIONS = {
   acknowledgeCover: owned(acknowledgeCover),
   markRead: plain(markRead),
   markAllRead: owned(markAllRead),
+  markPaid: owned(markPaid),
   saveClass: owned(saveClass),
   deleteSavedClass: owned(deleteSavedClass),
   deleteStudio: owned(deleteStudio),

@@ -10,6 +10,7 @@ export {
   usePastRequests,
 } from './hooks/useLists';
 export { type Live, useLive, useRetry } from './hooks/useLive';
+export * from './hooks/useReports';
 export { useContact, useHandoff, useHistory, useRequest } from './hooks/useRequest';
 export { useUnsentForm } from './hooks/useUnsentForm';
 export * from './selectors/account';
@@ -23,6 +24,7 @@ export {
   selectGroupsStatus,
   selectTimetableStatus,
 } from './selectors/standing';
+export { selectToday } from './selectors/today';
 export { selectDevice, selectReader } from './slices/device';
 export { type Preferences, preferencesChanged, selectPreferences } from './slices/preferences';
 export { selectAccount, selectUid } from './slices/session';

@@ -1,0 +1,133 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, useMemo } from 'react';
+import { sortBoard } from '../../../domain/board';
+import type { ClassRequest } from '../../../domain/model/requests';
+import { countClasses } from '../../../domain/text';
+import { ClassCard } from '../../components/ClassCard';
+import { badgeOf } from '../../components/classLook';
+import { Button, Card, type HelpTopic, List, Screen, SummaryCard, SwitchRow } from '../../components/common';
+import { useDaySections } from '../../components/days';
+import { listState } from '../../components/listState';
+import { ReopenButton } from '../../components/posterButtons';
+import { Remark } from '../../components/Remark';
+import type { ScreenProps } from '../../routes';
+import { selectProfile, useAction, useAppSelector, useBoardRequests, useNow, useOffline } from '../../store';
+import type { Tone } from '../../theme';
+import { AdminReport, type ReportProps } from './AdminReport';
+
+const HELP: HelpTopic[] = [
+  {
+    icon: 'board',
+    title: 'Trouble comes first',
+    body: 'Classes with no substitute, or with one who may not come, lead the board. Covered classes follow by day.',
+  },
+  {
+    icon: 'undo',
+    title: 'Reopen',
+    body: 'It takes the class back from its substitute and asks the group again.',
+  },
+  {
+    icon: 'timer',
+    title: 'Head starts',
+    body: 'Unless you have priority, someone else’s request shows here once its head start has ended.',
+  },
+];
+
+const BoardCard = memo(function BoardCard({ request }: { request: ClassRequest }) {
+  const navigation = useNavigation();
+  const postAgain = () => navigation.navigate('RequestForm', { copyOf: request.id });
+  return (
+    <ClassCard
+      item={request}
+      hideDay={badgeOf(request).tone === 'covered'}
+      footer={
+        request.status === 'cancelled' ? (
+          <Button compact label="Post again" icon="repeat" onPress={postAgain} />
+        ) : (
+          request.status === 'claimed' && <ReopenButton request={request} compact />
+        )
+      }
+    />
+  );
+});
+
+function WatchSwitch({ groupId }: { groupId: string }) {
+  const watched = useAppSelector(selectProfile)?.watched_groups ?? [];
+  const save = useAction('saveProfile');
+  const others = watched.filter((id) => id !== groupId);
+  return (
+    <Card rows>
+      <SwitchRow
+        label="Tell me of each claim"
+        detail={save.error ?? 'To keep your booking system current'}
+        value={watched.includes(groupId)}
+        disabled={save.offline}
+        onChange={(on) => save.run({ watched_groups: on ? [...others, groupId] : others })}
+      />
+    </Card>
+  );
+}
+
+const section = (title: string, tone: Tone, data: ClassRequest[]) => ({
+  key: title,
+  title,
+  tone,
+  data,
+  count: countClasses(data.length),
+});
+
+function Board({ title, group, admin }: ReportProps) {
+  const navigation = useNavigation();
+  const offline = useOffline();
+  const now = useNow();
+  const requests = useBoardRequests(admin, group);
+  const { uncovered, flagged, orphaned, covered } = useMemo(
+    () => sortBoard(requests.items, now),
+    [requests.items, now],
+  );
+  const troubled = [
+    section('Not covered yet', 'neutral', uncovered),
+    section('Needs attention', 'attention', flagged),
+    section('Poster left the group', 'attention', orphaned),
+  ];
+  const days = useDaySections(covered);
+
+  return (
+    <Screen title={title} body="list" help={HELP}>
+      <List
+        {...listState(requests)}
+        sections={requests.status === 'loading' ? [] : [...troubled, ...days]}
+        keyOf={(request) => request.id}
+        renderItem={(request) => <BoardCard request={request} />}
+        header={
+          requests.status === 'ready' && (
+            <>
+              <SummaryCard
+                title={group.name}
+                figures={[
+                  { value: troubled.flatMap(({ data }) => data).length, label: 'to sort out' },
+                  { value: covered.length, label: 'covered' },
+                ]}
+              />
+              <WatchSwitch groupId={group.id} />
+              {offline && <Remark icon="offline" text="Connect to reopen a class or change your alerts" />}
+            </>
+          )
+        }
+        empty={{
+          icon: 'board',
+          title: 'Nobody needs a substitute',
+          message: 'The group’s coming requests show here.',
+          action: {
+            label: 'Post a request',
+            onPress: () => navigation.navigate('RequestForm', { groupId: group.id }),
+          },
+        }}
+      />
+    </Screen>
+  );
+}
+
+export const BoardScreen = ({ route }: ScreenProps<'Board'>) => (
+  <AdminReport title="Coverage board" groupId={route.params.groupId} report={Board} />
+);
