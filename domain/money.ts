@@ -34,7 +34,9 @@ function signsOf(currency: string) {
 /** Minor units, or a message that says what is wrong. */
 function readPay(text: string, currency: string): number | string {
   const [, before = '', digits, after = ''] =
-    /^([^\d.,-]*)([\d.,]*\d[\d.,]*)([^\d.,-]*)$/.exec(text.normalize('NFKC').replace(/[\s'’]/g, '')) ?? [];
+    /^([^\d.,-]*)([\d.,]*\d[\d.,]*)([^\d.,-]*)$/.exec(
+      text.normalize('NFKC').replace(/[\s'’](?=\d{3})|(?<!\d)\s|\s(?!\d)/g, ''),
+    ) ?? [];
   if (!digits) return 'Pay must be an amount such as 45 or 45.50.';
   const foreign = [before, after].find((sign) => sign && !signsOf(currency).includes(sign.toUpperCase()));
   if (foreign) return `Pay is in ${currency}, this group’s currency. Leave out “${foreign}”.`;

@@ -22,7 +22,7 @@ export const PRIVACY_SECTIONS = [
   },
   {
     heading: 'How long it is kept',
-    text: 'Alerts are deleted after 90 days, and sign-in codes within two days. A report that you send goes to the operator with your address. Everything else stays until you delete your account or the owner deletes the group. A substitute keeps their own record of a cover after the group is gone.',
+    text: 'Alerts are deleted after 90 days, and sign-in codes within two days. A report that you send goes to the operator with your address. Everything else stays until you delete your account or the owner deletes the group. A substitute keeps their own record of a cover after the group is gone. Backups last at most 7 days.',
   },
   {
     heading: 'Export or delete your account',

@@ -44,7 +44,17 @@ const HEADINGS = {
 
 const hasAddress = ({ cells }: Row) => cells.some((cell) => cell.includes('@'));
 
-const splitFormats = (cell: string) => cell.split(/[,;/|\n]/);
+/** Taken for a format, one of these would keep every request from the person. */
+const NO_PARTICULAR_FORMAT = /^((all|any)( formats?| classes)?|everything|n\/a|\p{Pd}+)$/iu;
+
+const splitFormats = (cell: string) =>
+  NO_PARTICULAR_FORMAT.test(cell) ? [] : cell.split(/[,;/|\n]/).flatMap(splitPair);
+
+/** "Yoga & Barre" is two formats, but "Stretch & Tone" is one. */
+function splitPair(text: string) {
+  const parts = text.split(/[&+]| and /i);
+  return parts.every(isCommonFormat) ? parts : [text];
+}
 
 const headed = ({ cells }: Row, heading: RegExp) =>
   cells.flatMap((cell, index) => (heading.test(matchKey(cell).replace(/[^a-z\d@]/g, '')) ? [index] : []));
@@ -55,8 +65,14 @@ const positionsIn = (rows: Row[]) =>
     (_, index) => index,
   );
 
+const isLoneCell = ({ cells }: Row) => cells.filter(Boolean).length === 1;
+
+/** "Instructors" heads a column beside others. Alone on its line, it is a title. */
 const isHeader = (row: Row) =>
-  !hasAddress(row) && [HEADINGS.email, HEADINGS.name].some((heading) => headed(row, heading).length > 0);
+  !hasAddress(row) &&
+  (headed(row, HEADINGS.email).length > 0 || (headed(row, HEADINGS.name).length > 0 && !isLoneCell(row)));
+
+const isTitle = (row: Row) => isLoneCell(row) && addressesIn(row.cells.join('')).length === 0;
 
 function columnsByHeader(header: Row, rows: Row[]): Columns {
   const parts = [...headed(header, HEADINGS.first), ...headed(header, HEADINGS.last)];
@@ -85,7 +101,7 @@ function columnsByContent(rows: Row[]): Columns {
 function readRow({ cells }: Row, columns: Columns): (RosterPerson | string)[] {
   const at = (positions: number[]) => positions.flatMap((index) => cells[index] || []);
   const holders = columns.email.length > 0 ? at(columns.email).slice(0, 1) : cells;
-  const addresses = holders.flatMap(addressesIn);
+  const addresses = holders.flatMap((cell) => addressesIn(cell, columns.email.length > 0));
   if (addresses.length === 0) return [`There is no email address in “${oneLine(cells.join(' '))}”.`];
 
   const formats = formatsInput.safeParse(at(columns.formats).flatMap(splitFormats));
@@ -106,16 +122,15 @@ export function readRoster(text: string): Roster {
   if (new TextEncoder().encode(text).length > LIMITS.rosterBytes) return unreadable(ROSTER_TOO_LARGE);
   if (
     text.includes('\0') ||
+    text.includes('\uFFFD') ||
     /^\s*(PK\p{Cc}{2}|%PDF|\{|\[\s*\{|<(\?xml|!doctype|html)|BEGIN:VCARD)/iu.test(text)
   )
     return unreadable(NOT_A_TABLE);
 
   const rows = readRows(text);
-  const header = rows.find((row, index) => isHeader(row) && !rows.slice(index + 1, index + 2).some(isHeader));
+  const header = rows.find(isHeader);
   if (!rows.some(hasAddress)) return unreadable(NO_ADDRESSES);
 
-  const isTitle = ({ cells }: Row) =>
-    cells.filter(Boolean).length === 1 && cells.flatMap(addressesIn).length === 0;
   const start = header ? rows.indexOf(header) : rows.findIndex((row) => !isTitle(row));
   const body = rows.slice(start).filter((row) => !isHeader(row));
   const columns = header ? columnsByHeader(header, body) : columnsByContent(body.filter(hasAddress));

@@ -8,6 +8,8 @@ export interface Row {
 }
 
 const DELIMITERS = ['\t', ';', ','];
+/** Marks that ride along with copied text. Joiners stay: they are part of some names. */
+const INVISIBLE = /(?!\p{Join_Control})\p{Cf}/gu;
 const MAIL_HEADER = /^(?:to|cc|bcc|from): */gim;
 
 /** `"Doe, Jo" <jo@example.com>`, whose quotes must take in the address to be one CSV cell. */
@@ -17,12 +19,12 @@ const QUOTED_NAME = /(^|[,;\t]) ?"([^"\n]+)" *(<[^<>\n]+>)/gm;
 const isAddressLike = (word: string) => word.includes('@') || /\w\.(com|org|net|example)\b/i.test(word);
 
 /** The addresses in a cell, each with the words before it: `Jo Doe <jo@example.com>`. */
-export function addressesIn(cell: string) {
+export function addressesIn(cell: string, inEmailColumn = false) {
   const found: { address: string; label: string }[] = [];
   let words: string[] = [];
   for (const word of cell.match(/<[^<>]*>|[^\s<>,;]+|,/g) ?? []) {
     if (!isAddressLike(word)) {
-      words.push(word);
+      if (word !== 'and') words.push(word);
       continue;
     }
     const label = oneLine(words.join(' '))
@@ -30,7 +32,7 @@ export function addressesIn(cell: string) {
       .replace(/^[\s"',•*-]+|[\s"',:-]+$/g, '');
     const address = word.replace(/^[<("']*(mailto:)?|[>)"'.]+$/gi, '');
     // In "jo doe@example.com" the space may be a slip, and the invite would go to a stranger.
-    const broken = !word.startsWith('<') && /^[\p{Ll}\d._]+$/u.test(label);
+    const broken = !word.startsWith('<') && (inEmailColumn ? label !== '' : /^[\p{Ll}\d._]+$/u.test(label));
     found.push(broken ? { address: `${label} ${address}`, label: '' } : { address, label });
     words = [];
   }
@@ -66,11 +68,11 @@ const standsAlone = (cell: string) => cell.includes('@') && /^([^\s,;<>]+|[^\t;@
  */
 export function readRows(text: string): Row[] {
   const table = text
-    .replace(/\p{Cf}/gu, '')
+    .replace(INVISIBLE, '')
     .replace(/\r\n?/g, '\n')
     .replace(MAIL_HEADER, '')
     .replace(QUOTED_NAME, '$1"$2 $3"')
-    .replace(/([,;]) "(?=[^\s,;"])/g, '$1"');
+    .replace(/([,;]) "(?=[^\s,;"]|"(?:[,;]|$))/gm, '$1"');
   const readings = DELIMITERS.filter((delimiter) => delimiter === ',' || table.includes(delimiter)).map(
     (delimiter) => {
       const rows = parse(table, delimiter);
