@@ -28,14 +28,16 @@ export type StackRoutes = {
   // Requests
   RequestDetail: OfRequest;
   /** `id` edits a draft or a published request; `copyOf` posts an earlier one again. */
-  RequestForm: { id?: string; copyOf?: string; groupId?: string; savedClassId?: string } | undefined;
+  RequestForm:
+    { id?: string; copyOf?: string; groupId?: string; savedClassId?: string; date?: string } | undefined;
   Door: OfRequest;
   AfterCover: OfRequest;
 
   // Timetable
   QuickPost: undefined;
   MyClasses: undefined;
-  SavedClass: { id: string };
+  SavedClass: { id: string } | undefined;
+  Studio: { id: string };
   TimeOff: undefined;
 
   // Reports

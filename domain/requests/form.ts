@@ -40,6 +40,14 @@ export function toText(known: Known, { timezone, currency }: Locality): ClassTex
   };
 }
 
+const USUAL_DURATION = 60;
+
+/** What a form for an unposted class opens with. A group that was left is dropped, and an only group chosen. */
+export function openingText(known: Known, groups: readonly Group[], locality: Locality): ClassText {
+  const group = groups.length === 1 ? groups[0] : groups.find(({ id }) => id === known.group_id);
+  return toText({ duration_min: USUAL_DURATION, ...known, group_id: group?.id }, locality);
+}
+
 /** Milliseconds, or a message that says what is wrong. Without `now`, a past time is fine. */
 function readStart(start: string, zone: string, now?: number): number | string {
   const { date, time } = splitStart(start);

@@ -17,6 +17,11 @@ export interface Occurrence {
   starts_at: number | null;
 }
 
+export type TimedOccurrence = Occurrence & { starts_at: number };
+
+export const isTimed = (occurrence: Occurrence): occurrence is TimedOccurrence =>
+  occurrence.starts_at !== null;
+
 export const weekdayOf = (date: string) => new Date(date).getUTCDay();
 
 const fromMonday = ({ weekday }: SavedClass) => (weekday + 6) % 7;

@@ -14,13 +14,27 @@ export interface Saved {
   classes: readonly SavedClass[];
 }
 
-export const slotOf = (startsAt: number, zone: string): Slot => ({
+export const weeklySlotOf = (startsAt: number, zone: string): Slot => ({
   weekday: weekdayOf(dateIn(startsAt, zone)),
   time: timeIn(startsAt, zone),
 });
 
 export const findStudio = (studios: readonly Studio[], name: string) =>
   studios.find((studio) => matchKey(studio.name) === matchKey(name));
+
+type StudioDetails = Partial<Pick<Studio, 'address' | 'door_code'>>;
+
+/** A blank address or door code keeps the studio's. */
+export const withDetails = (
+  studio: Pick<Studio, 'id' | 'name'> & StudioDetails,
+  details: StudioDetails,
+  now: number,
+): Studio => ({
+  ...studio,
+  address: details.address ?? studio.address ?? null,
+  door_code: details.door_code ?? studio.door_code ?? null,
+  updated_at: now,
+});
 
 type Named = Pick<ClassDetails, 'studio' | 'title'>;
 
@@ -34,7 +48,7 @@ export const findSavedClass = (saved: Saved, wanted: Named & Slot) =>
 
 /**
  * The studio and saved class to write for a class, reusing those that it repeats. A one-off replaces the
- * last one-off of its name, so that they don't pile up. A blank address or door code keeps the studio's.
+ * last one-off of its name, so that they don't pile up.
  */
 export function toSaved(
   details: ClassDetails & Slot & { weekly: boolean; id?: string },
@@ -43,13 +57,7 @@ export function toSaved(
   now: number,
 ): { studio: Studio; savedClass: SavedClass } {
   const known = findStudio(saved.studios, details.studio);
-  const studio = {
-    id: known?.id ?? newId(),
-    name: known?.name ?? details.studio,
-    address: details.address ?? known?.address ?? null,
-    door_code: details.door_code ?? known?.door_code ?? null,
-    updated_at: now,
-  };
+  const studio = withDetails(known ?? { id: newId(), name: details.studio }, details, now);
   const same = findSavedClass(saved, details) ?? namesakes(saved, details).find(({ weekly }) => !weekly);
   const id = details.id ?? same?.id ?? newId();
   return {

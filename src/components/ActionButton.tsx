@@ -28,3 +28,23 @@ export function ActionButton<N extends Name>({ action, input, question, done, on
 
   return <Button grow {...button} busy={pending} disabled={button.disabled || offline} onPress={press} />;
 }
+
+type DeleteProps<N extends Name> = Pick<Props<N>, 'action' | 'input' | 'onDone'> & {
+  noun: string;
+  message: string;
+};
+
+export function DeleteButton<N extends Name>({ noun, message, ...deletion }: DeleteProps<N>) {
+  const question = { title: `Delete this ${noun}?`, message, confirmLabel: 'Delete', danger: true };
+  return (
+    <ActionButton
+      {...deletion}
+      label={`Delete ${noun}`}
+      icon="delete"
+      kind="danger"
+      grow={false}
+      question={question}
+      done={`The ${noun} was deleted`}
+    />
+  );
+}

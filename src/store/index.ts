@@ -17,6 +17,8 @@ export * from './selectors/account';
 export * from './selectors/classes';
 export * from './selectors/feed';
 export * from './selectors/groups';
+export * from './selectors/pressing';
+export * from './selectors/timetable';
 export type { Status } from './selectors/lists';
 export {
   selectDashboardStatus,

@@ -11,7 +11,7 @@ import {
   occurrencesBetween,
   ownClasses,
 } from '../../domain/timetable/occurrences';
-import { detailsOf, slotOf, toSaved, upcomingAt } from '../../domain/timetable/saving';
+import { detailsOf, weeklySlotOf, toSaved, upcomingAt } from '../../domain/timetable/saving';
 
 // New York's clocks go forward on Sunday 14 March 2027, and back on Sunday 7 November.
 const newYork = { id: randomUUID(), timezone: 'America/New_York' };
@@ -129,7 +129,7 @@ describe('saving a posted class', () => {
     duration_min: 60,
     expected_attendance: 0,
   });
-  const posting = { ...details, ...slotOf(starts_at, newYork.timezone), weekly: true };
+  const posting = { ...details, ...weeklySlotOf(starts_at, newYork.timezone), weekly: true };
   const save = (changes, earlier?) =>
     toSaved(
       { ...posting, ...changes },

@@ -1,0 +1,81 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useState } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import * as z from 'zod';
+import type { RequestFields } from '../../../domain/requests/fields';
+import type { ClassText, Locality } from '../../../domain/requests/form';
+import { useServices } from '../../services';
+import { selectGroups, selectListedRequest, useAppSelector, useReader, useUnsentForm } from '../../store';
+
+/** While `weekly` is null, it follows the saved class that the form describes. */
+export type ClassValues = ClassText & { sos: boolean; weekly: boolean | null };
+export type ClassForm = UseFormReturn<ClassValues, unknown, RequestFields>;
+
+const unsentSchema = z.object({
+  id: z.string(),
+  changes: z.record(z.string(), z.union([z.string(), z.boolean()])),
+});
+
+interface Options {
+  /** What the form is kept under until it is sent. */
+  name: string;
+  initial: ClassValues;
+  rulesFor: (values: ClassValues) => z.ZodType<RequestFields>;
+}
+
+/**
+ * A form whose changes outlive Back and a restart. So does its `id`, so that sending it again is a
+ * retry and not a second request.
+ */
+export function useClassForm({ name, initial, rulesFor }: Options) {
+  const { device } = useServices();
+  const unsent = useUnsentForm(name, unsentSchema);
+  const sentAfterAll = useAppSelector(
+    (state) => unsent.restored && selectListedRequest(state, unsent.restored.id),
+  );
+  const [restored, setRestored] = useState(sentAfterAll ? undefined : unsent.restored);
+  const [id, setId] = useState(() => restored?.id ?? device.newId());
+
+  const form: ClassForm = useForm({
+    defaultValues: { ...initial, ...restored?.changes },
+    resolver: (values, ...rest) =>
+      zodResolver(rulesFor(values) as z.ZodType<RequestFields, ClassValues>)(values, ...rest),
+  });
+
+  const { subscribe } = form;
+  useEffect(() => {
+    const keep = ({ values }: { values: ClassValues }) => {
+      const changed = Object.entries(values).filter(
+        ([field, value]) => value !== initial[field as keyof ClassValues],
+      );
+      if (changed.length > 0) unsent.keep(unsentSchema.parse({ id, changes: Object.fromEntries(changed) }));
+      else unsent.discard();
+    };
+    return subscribe({ formState: { values: true }, callback: keep });
+  }, [subscribe, unsent, initial, id]);
+
+  return {
+    form,
+    id,
+    /** Call it once the form is sent. */
+    forget: unsent.discard,
+    /** Present while the form holds what was typed on an earlier visit. */
+    startOver:
+      restored &&
+      (() => {
+        form.reset(initial);
+        unsent.discard();
+        setRestored(undefined);
+        setId(device.newId());
+      }),
+  };
+}
+
+/** The zone and currency of a group. Until one is chosen, they are the device's. */
+export function useLocality() {
+  const groups = useAppSelector(selectGroups);
+  const { timezone } = useReader();
+  const { locale } = useServices().device;
+  return (groupId: string | null | undefined): Locality =>
+    groups.find(({ id }) => id === groupId) ?? { timezone, currency: locale.currency() };
+}

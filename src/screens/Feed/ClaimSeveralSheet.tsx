@@ -1,0 +1,105 @@
+import { useState } from 'react';
+import type { ClassRequest } from '../../../domain/model/requests';
+import { formatMoney } from '../../../domain/money';
+import { REFUSALS } from '../../../domain/refusals';
+import { findOverlap, isFinalClaim } from '../../../domain/requests/permissions';
+import { countClasses } from '../../../domain/text';
+import { formatStart } from '../../../domain/time';
+import { findTimetableClash } from '../../../domain/timetable/occurrences';
+import { FINAL_CLAIM } from '../../components/ClaimOrPass';
+import { describeClash } from '../../components/ClashRemark';
+import { Card, CheckRow, Sheet, useConfirm, useToast } from '../../components/common';
+import { Submit } from '../../components/Submit';
+import { useServices } from '../../services';
+import {
+  selectCovers,
+  selectOwnClasses,
+  selectPostedRequests,
+  useAction,
+  useAppSelector,
+  useNow,
+  useReader,
+  useTask,
+} from '../../store';
+
+interface Props {
+  /** As they were when the sheet opened, so that a claim names the revision that was on show. */
+  requests: readonly ClassRequest[];
+  onClose: () => void;
+}
+
+export function ClaimSeveralSheet({ requests, onClose }: Props) {
+  const { haptics } = useServices().device;
+  const reader = useReader();
+  const now = useNow();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const claim = useAction('claimRequest');
+  const covers = useAppSelector(selectCovers);
+  const ownClasses = useAppSelector(selectOwnClasses);
+  const posted = useAppSelector(selectPostedRequests);
+  const [ticks, setTicks] = useState<Record<string, boolean>>({});
+  const [refusals, setRefusals] = useState<Record<string, string>>({});
+
+  const rows = requests.map((request) => {
+    const held = covers.some((cover) => cover.request_id === request.id);
+    const bar = held ? 'Yours' : findOverlap(request, covers) && REFUSALS.overlap;
+    const clash = findTimetableClash(request, ownClasses, posted);
+    const note = bar ?? refusals[request.id] ?? (clash && describeClash(clash));
+    return { request, note, barred: Boolean(bar), ticked: !bar && (ticks[request.id] ?? !clash) };
+  });
+  const wanted = rows.filter(({ ticked }) => ticked).map(({ request }) => request);
+
+  const claimAll = useTask(async () => {
+    if (wanted.some((request) => isFinalClaim(request, now)) && !(await confirm(FINAL_CLAIM))) return;
+    const refused: Record<string, string> = {};
+    for (const { id, revision } of wanted) {
+      const outcome = await claim.run({ request_id: id, revision });
+      if (!outcome.ok) refused[id] = outcome.message;
+    }
+    setRefusals(refused);
+    if (Object.keys(refused).length > 0) return;
+    haptics.success();
+    onClose();
+    toast(`You claimed ${countClasses(wanted.length)}`);
+  });
+  const missed = Object.keys(refusals).length;
+
+  return (
+    <Sheet
+      title="Choose classes"
+      onClose={onClose}
+      footer={
+        <Submit
+          action={{
+            ...claimAll,
+            error: missed > 0 ? `${countClasses(missed)} could not be claimed. The list says why.` : null,
+          }}
+          verb="claim"
+          label={`Claim ${countClasses(wanted.length)}`}
+          disabled={wanted.length === 0}
+          onPress={() => claimAll.run()}
+        />
+      }
+    >
+      <Card rows>
+        {rows.map(({ request, note, barred, ticked }) => (
+          <CheckRow
+            key={request.id}
+            label={formatStart(request, reader)}
+            detail={[describeOffer(request), note].filter(Boolean).join('\n')}
+            tone={note ? 'attention' : undefined}
+            value={ticked}
+            disabled={barred || claimAll.pending}
+            onChange={(value) => setTicks({ ...ticks, [request.id]: value })}
+          />
+        ))}
+      </Card>
+    </Sheet>
+  );
+}
+
+const describeOffer = ({ title, studio, duration_min, pay_minor, currency }: ClassRequest) =>
+  [title, studio, `${duration_min} min`, pay_minor !== null && formatMoney(pay_minor, currency)]
+    .filter(Boolean)
+    .join(' · ');

@@ -1,0 +1,94 @@
+import { useMemo, useState } from 'react';
+import { dateIn, shiftDate } from '../../../domain/time';
+import {
+  isPostable,
+  nextOccurrence,
+  type Occurrence,
+  occurrencesBetween,
+} from '../../../domain/timetable/occurrences';
+import { Button, List, Row, Screen } from '../../components/common';
+import { listState } from '../../components/listState';
+import type { ScreenProps } from '../../routes';
+import {
+  selectOwnClasses,
+  selectTimetableStatus,
+  useAppSelector,
+  useNow,
+  useReader,
+  useRetry,
+} from '../../store';
+import { OccurrenceCard } from './OccurrenceCard';
+import { QuickPostSheet } from './QuickPostSheet';
+import { sectionsByDate } from './sectionsByDate';
+
+const DAYS_SHOWN = 14;
+
+export function QuickPostScreen({ navigation }: ScreenProps<'QuickPost'>) {
+  const classes = useAppSelector(selectOwnClasses);
+  const state = listState({ status: useAppSelector(selectTimetableStatus), retry: useRetry() });
+  const { timezone } = useReader();
+  const now = useNow();
+  const [chosen, choose] = useState<Occurrence>();
+
+  const sections = useMemo(() => {
+    const today = dateIn(now, timezone);
+    // From yesterday, which may still be today at a studio further west.
+    const coming = occurrencesBetween(classes, shiftDate(today, -1), shiftDate(today, DAYS_SHOWN), now);
+    const oneOffs = classes
+      .filter(isPostable)
+      .filter(({ weekly }) => !weekly)
+      .sort((a, b) => b.updated_at - a.updated_at)
+      .map((taught) => nextOccurrence(taught, now));
+    return [
+      ...sectionsByDate(coming, ({ date }) => date, today),
+      { key: 'one-offs', title: 'Posted before', data: oneOffs },
+    ];
+  }, [classes, now, timezone]);
+
+  return (
+    <Screen title="Which class?" body="list">
+      <List
+        {...state}
+        header={
+          <Row>
+            <Button
+              grow
+              compact
+              icon="add"
+              label="Another class"
+              onPress={() => navigation.navigate('RequestForm')}
+            />
+            <Button
+              grow
+              compact
+              icon="away"
+              label="Time off"
+              onPress={() => navigation.navigate('TimeOff')}
+            />
+          </Row>
+        }
+        sections={sections}
+        keyOf={({ key }) => key}
+        renderItem={(occurrence) => (
+          <OccurrenceCard
+            occurrence={occurrence}
+            hideDay={occurrence.taught.weekly}
+            onPress={() => choose(occurrence)}
+          />
+        )}
+        empty={{
+          icon: 'repeat',
+          title: 'No saved classes yet',
+          message: 'Each class you post is kept here, ready to post again.',
+        }}
+      />
+      {chosen && (
+        <QuickPostSheet
+          chosen={chosen}
+          onClose={() => choose(undefined)}
+          onPosted={() => navigation.isFocused() && navigation.popToTop()}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,25 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { Span } from '../../../domain/time';
+import { comingAway } from '../../../domain/timetable/away';
+import { findTimetableClash, ownClasses } from '../../../domain/timetable/occurrences';
+import type { Saved } from '../../../domain/timetable/saving';
+import { selectNow } from '../slices/time';
+import type { RootState } from '../store';
+import { selectProfile, selectSavedClasses, selectStudios } from './account';
+import { selectPostedRequests } from './classes';
+import { selectGroups } from './groups';
+import { createListSelector } from './lists';
+
+export const selectOwnClasses = createSelector([selectSavedClasses, selectStudios, selectGroups], ownClasses);
+
+export const selectSaved = createSelector([selectSavedClasses, selectStudios], (classes, studios): Saved => ({
+  classes,
+  studios: [...studios].sort((a, b) => a.name.localeCompare(b.name)),
+}));
+
+export const selectTimetableClash = (state: RootState, span: Span) =>
+  findTimetableClash(span, selectOwnClasses(state), selectPostedRequests(state));
+
+export const selectAway = createListSelector([selectProfile, selectNow], (profile, now) =>
+  comingAway(profile?.away ?? [], now),
+);
