@@ -1,0 +1,45 @@
+import { appendFileSync } from 'node:fs';
+import { InterceptingCall, type CallProperties, type Interceptor } from '@grpc/grpc-js';
+
+interface Call {
+  structuredQuery?: object;
+  structuredAggregationQuery?: { structuredQuery: object };
+  writes?: unknown[];
+}
+
+/** What this process has asked of Firestore, counted as it is billed: an empty answer costs one read. */
+export const traffic = { reads: 0, writes: 0 };
+
+/** `npm test` collects every query sent, to check them against firestore.indexes.json afterwards. */
+export function recordQuery(query: object, log = process.env.UNDERSTUDY_QUERY_LOG): void {
+  if (log) appendFileSync(log, `${JSON.stringify(query)}\n`);
+}
+
+const countReads: Interceptor = (options, nextCall) => {
+  let documents = 0;
+  return new InterceptingCall(nextCall(options), {
+    start: (metadata, _listener, start) =>
+      start(metadata, {
+        onReceiveMessage(message: Record<string, unknown>, next) {
+          if (message.document ?? message.found ?? message.missing) documents++;
+          next(message);
+        },
+        onReceiveStatus(status, next) {
+          traffic.reads += Math.max(documents, 1);
+          next(status);
+        },
+      }),
+  });
+};
+
+/** Firestore settings that watch the Admin SDK's calls through gRPC's own hook. */
+export const watchTraffic = {
+  'grpc.callInvocationTransformer'(call: CallProperties<Call, unknown>) {
+    const { structuredQuery, structuredAggregationQuery, writes } = call.argument ?? {};
+    const query = structuredQuery ?? structuredAggregationQuery?.structuredQuery;
+    if (query) recordQuery(query);
+    traffic.writes += writes?.length ?? 0;
+    const reads = /\/(Run\w*Query|BatchGetDocuments)$/.test(call.methodDefinition.path);
+    return reads ? { ...call, callOptions: { ...call.callOptions, interceptors: [countReads] } } : call;
+  },
+};

@@ -1,0 +1,3 @@
+import { stayLocal } from '../../dev/launcher/environment';
+
+stayLocal();
