@@ -5,9 +5,9 @@ import type { Profile } from '../../../domain/model/people';
 import { DAY } from '../../../domain/time';
 import type { DeviceNotifications } from '../../device/types';
 import { selectInbox, selectProfile } from '../selectors/account';
-import { selectRecentCovers } from '../selectors/classes';
+import { selectPendingAcks, selectRecentCovers } from '../selectors/classes';
 import { selectAllLive } from '../selectors/lists';
-import type { Context } from '../store';
+import type { Context, RootState } from '../store';
 import { accountPrefix, plainShelf, readStored, writeStored } from '../stored';
 import { scheduleReminders, toLocal } from './reminders';
 
@@ -20,6 +20,14 @@ const memorySchema = z.object({
   reminders: z.array(z.string()),
 });
 const FIRST_LOOK: z.infer<typeof memorySchema> = { allowed: false, seen: [], unread: [], reminders: [] };
+
+/** A reminder that quiet hours hold back is dropped if "Got it" is tapped in the meantime. */
+const selectCoversToRemindOf = (state: RootState) =>
+  selectRecentCovers(state).filter((cover) =>
+    cover.status === 'completed'
+      ? selectPendingAcks(state).some((ack) => ack.request_id === cover.request_id)
+      : cover.status === 'claimed' && !cover.flags.includes('cant_make_it'),
+  );
 
 async function announce(
   notifications: DeviceNotifications,
@@ -38,7 +46,7 @@ export async function reconcileAlerts(context: Context): Promise<void> {
   const { notifications } = context.device;
   const state = context.store.getState();
   const profile = selectProfile(state);
-  if (!profile || !selectAllLive(state, ['profile', 'covers', 'inbox'])) return;
+  if (!profile || !selectAllLive(state, ['profile', 'covers', 'acks', 'inbox'])) return;
 
   const shelf = plainShelf(context);
   const key = `${accountPrefix(profile.id)}alerts`;
@@ -49,7 +57,7 @@ export async function reconcileAlerts(context: Context): Promise<void> {
   const reminders = allowed
     ? await scheduleReminders(
         notifications,
-        { covers: selectRecentCovers(state), profile, now },
+        { covers: selectCoversToRemindOf(state), profile, now },
         last.reminders,
       )
     : last.reminders;

@@ -1,6 +1,6 @@
 import { reportFailure } from '../report';
 import { selectInbox, selectProfile } from '../selectors/account';
-import { selectRecentCovers } from '../selectors/classes';
+import { selectPendingAcks, selectRecentCovers } from '../selectors/classes';
 import { selectAllLive } from '../selectors/lists';
 import { selectIsKept } from '../selectors/standing';
 import { selectDevice } from '../slices/device';
@@ -30,7 +30,8 @@ function calendarInputs(state: RootState) {
 const alertInputs = (state: RootState) => [
   ...coverInputs(state),
   selectInbox(state),
-  selectAllLive(state, ['inbox']),
+  selectPendingAcks(state),
+  selectAllLive(state, ['acks', 'inbox']),
   selectDevice(state).notifications,
 ];
 

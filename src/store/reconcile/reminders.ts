@@ -6,7 +6,6 @@ import type { Profile } from '../../../domain/model/people';
 import type { Cover } from '../../../domain/model/requests';
 import { endOf } from '../../../domain/time';
 import type { DeviceNotifications, LocalNotification, ScheduledNotification } from '../../device/types';
-import { isTaught } from '../selectors/classes';
 
 const REMINDER_PREFIX = 'after-cover/';
 const MOST_REMEMBERED = 200;
@@ -19,7 +18,6 @@ export function toLocal(item: Notification, profile: Profile): LocalNotification
 }
 
 function reminderFor(cover: Cover, profile: Profile): ScheduledNotification[] {
-  if (!isTaught(cover) || cover.flags.includes('cant_make_it')) return [];
   const expected: Notification = {
     id: cover.id,
     user_id: cover.user_id,
