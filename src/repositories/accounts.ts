@@ -8,8 +8,8 @@ import {
   updatePassword,
 } from 'firebase/auth';
 import * as z from 'zod';
+import { signInInput, signUpInput } from '../../domain/accountInputs';
 import type { ActionInput } from '../../domain/actions';
-import { emailInput, passwordInput } from '../../domain/inputs';
 import { refuse } from '../../domain/refusals';
 import type { Backend } from './backend';
 import { call } from './callables';
@@ -17,9 +17,7 @@ import { call } from './callables';
 export const accountSchema = z.object({ uid: z.string(), email: z.string(), proven: z.boolean() });
 export type Account = z.infer<typeof accountSchema>;
 
-const credentials = z.object({ email: emailInput, password: z.string().min(1, 'Enter your password.') });
-const newPassword = z.object({ password: passwordInput });
-export type Credentials = z.input<typeof credentials>;
+type Credentials = z.input<typeof signInInput>;
 
 /** Follows the token rather than the user, since proving an address changes only the token. */
 export const watchAccount = ({ auth }: Backend, listener: (account: Account | null) => void) =>
@@ -32,12 +30,12 @@ export async function refreshToken({ auth }: Backend): Promise<void> {
 }
 
 export async function signIn({ auth }: Backend, input: Credentials): Promise<void> {
-  const { email, password } = credentials.parse(input);
+  const { email, password } = signInInput.parse(input);
   await signInWithEmailAndPassword(auth, email, password);
 }
 
 export async function signUp({ auth }: Backend, input: Credentials): Promise<void> {
-  const { email, password } = credentials.extend(newPassword.shape).parse(input);
+  const { email, password } = signUpInput.parse(input);
   await createUserWithEmailAndPassword(auth, email, password);
 }
 
@@ -48,7 +46,7 @@ export async function signInByCode(backend: Backend, input: ActionInput<'redeemC
 
 /** `current` is needed unless the person has only just signed in. */
 export async function setPassword({ auth }: Backend, input: { password: string; current?: string }) {
-  const { password } = newPassword.parse(input);
+  const { password } = signUpInput.pick({ password: true }).parse(input);
   const user = auth.currentUser ?? refuse('signed_out');
   if (input.current)
     await reauthenticateWithCredential(user, EmailAuthProvider.credential(user.email ?? '', input.current));

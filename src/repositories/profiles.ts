@@ -1,6 +1,5 @@
 import { doc, setDoc, updateDoc } from 'firebase/firestore';
-import * as z from 'zod';
-import { displayNameInput, formatsInput, phoneInput } from '../../domain/inputs';
+import { profileInput } from '../../domain/accountInputs';
 import { type Profile, profileSchema } from '../../domain/model/people';
 import type { Backend } from './backend';
 import { inTime } from './failures';
@@ -8,11 +7,7 @@ import { documentAt } from './source';
 
 export type ProfileChanges = Partial<Omit<Profile, 'id' | 'created_at'>>;
 
-const typedFields = z
-  .object({ display_name: displayNameInput, formats: formatsInput, phone: phoneInput })
-  .partial();
-
-const tidy = (changes: ProfileChanges) => ({ ...changes, ...typedFields.parse(changes) });
+const tidy = (changes: ProfileChanges) => ({ ...changes, ...profileInput.partial().parse(changes) });
 
 export const profileOf = (uid: string) => documentAt('profile', profileSchema, `profiles/${uid}`);
 
