@@ -2,6 +2,7 @@ import path from 'node:path';
 import { build, context, type BuildOptions, type Plugin } from 'esbuild';
 import manifest from '../../functions/package.json';
 import { withoutTriggers, writeJson } from './emulators';
+import { isStopping } from './lifetime';
 import { fromRoot } from './paths';
 
 const options = (folder: string): BuildOptions => ({
@@ -24,7 +25,7 @@ export async function watchDevFunctions(folder: string): Promise<void> {
     name: 'reload',
     setup: (bundler) =>
       bundler.onEnd(async ({ errors }) => {
-        if (builds++ > 0 && errors.length === 0)
+        if (builds++ > 0 && errors.length === 0 && !isStopping())
           await withoutTriggers(() => console.log('Functions rebuilt.'));
       }),
   };

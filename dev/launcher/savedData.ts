@@ -14,10 +14,10 @@ export function findSavedData() {
 }
 
 async function save() {
-  await exportData(DATA);
   // The data may hold times that only the moved clock has reached.
   const { clockOffsetMs } = await switchboardClient(addresses).read();
   writeJson(CLOCK, { clockOffsetMs });
+  await exportData(DATA);
 }
 
 let latest = Promise.resolve();

@@ -98,7 +98,7 @@ async function saveTimetables({ db, groups, today, zone, startOf }: Studio) {
 async function liveThePast({ people, today, clock, startOf, post, claim, skipTo }: Studio) {
   const past = Array.from({ length: WEEKS_OF_HISTORY }, (_, index) => index - WEEKS_OF_HISTORY)
     .flatMap((week) => timetable.map((weekly) => ({ weekly, week, start: startOf(weekly, week) })))
-    .filter(({ start, week }, index) => (index % 2 === 0 || week === -1) && start < today - DAY)
+    .filter(({ start, week }, index) => ((index - week) % 2 === 0 || week === -1) && start < today - DAY)
     .sort((a, b) => a.start - b.start);
 
   for (const [index, { weekly, week, start }] of past.entries()) {
