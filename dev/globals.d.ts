@@ -1,5 +1,3 @@
-declare module '*.css';
-
 declare namespace NodeJS {
   interface ProcessEnv {
     [name: `UNDERSTUDY_${string}`]: string | undefined;

@@ -3,8 +3,6 @@ import { phoneState } from '../browser/phoneState';
 import { Backend } from './Backend';
 import { CodeBanner } from './CodeBanner';
 import { Mails } from './Mails';
-import './panel.css';
-import './workbench.css';
 import { People } from './People';
 import { Phone } from './Phone';
 import { Pushes } from './Pushes';

@@ -4,7 +4,6 @@ import { useTheme } from 'react-native-paper';
 import { dateIn, instantOf, timeIn } from '../../../domain/time';
 import type { DateTimePickerProps } from '../../../src/device/types';
 import { MonthGrid } from './MonthGrid';
-import './picker.css';
 import { TimeGrid } from './TimeGrid';
 
 function useThemeVariables() {

@@ -8,7 +8,15 @@
   --panel-accent: light-dark(#4338ca, #a5b4fc);
   --panel-red: light-dark(#b42318, #fda29b);
 }
+html,
+body {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
 #root {
+  display: flex;
+  height: 100%;
   flex-direction: column;
 }
 .phone-screen {

@@ -1,0 +1,14 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Understudy</title>
+    <link rel="stylesheet" href="/workbench.css" />
+    <link rel="stylesheet" href="/panel.css" />
+    <link rel="stylesheet" href="/picker.css" />
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>
