@@ -3,6 +3,9 @@ import { defineConfig } from 'vitest/config';
 /** One project for each of these folders of test/. */
 const SUITES = ['domain', 'store', 'tools', 'rules', 'functions', 'model', 'indexes', 'release'];
 
+/** The release suite starts emulators of its own, clear of any that are running. */
+const releaseEnv = { UNDERSTUDY_PORT_OFFSET: String(Number(process.env.UNDERSTUDY_PORT_OFFSET ?? 0) + 60) };
+
 export default defineConfig({
   test: {
     setupFiles: ['test/support/setup.ts'],
@@ -14,7 +17,7 @@ export default defineConfig({
     silent: 'passed-only',
     projects: SUITES.map((name) => ({
       extends: true,
-      test: { name, include: [`test/${name}/**/*.test.ts`] },
+      test: { name, include: [`test/${name}/**/*.test.ts`], env: name === 'release' ? releaseEnv : {} },
     })),
   },
 });

@@ -3,7 +3,7 @@ import { InterceptingCall, type CallProperties, type Interceptor } from '@grpc/g
 
 interface Call {
   structuredQuery?: object;
-  structuredAggregationQuery?: { structuredQuery: object };
+  structuredAggregationQuery?: object;
   writes?: unknown[];
 }
 
@@ -36,7 +36,7 @@ const countReads: Interceptor = (options, nextCall) => {
 export const watchTraffic = {
   'grpc.callInvocationTransformer'(call: CallProperties<Call, unknown>) {
     const { structuredQuery, structuredAggregationQuery, writes } = call.argument ?? {};
-    const query = structuredQuery ?? structuredAggregationQuery?.structuredQuery;
+    const query = structuredQuery ?? structuredAggregationQuery;
     if (query) recordQuery(query);
     traffic.writes += writes?.length ?? 0;
     const reads = /\/(Run\w*Query|BatchGetDocuments)$/.test(call.methodDefinition.path);

@@ -10,10 +10,7 @@ export function onStop(cleanup: () => unknown): void {
   cleanups.push(cleanup);
 }
 
-async function stop(exitCode: number): Promise<void> {
-  if (stopping) return;
-  stopping = true;
-  process.exitCode = exitCode;
+export async function cleanUp(): Promise<void> {
   for (let cleanup = cleanups.pop(); cleanup; cleanup = cleanups.pop()) {
     try {
       await cleanup();
@@ -22,6 +19,13 @@ async function stop(exitCode: number): Promise<void> {
       process.exitCode = 1;
     }
   }
+}
+
+async function stop(exitCode: number): Promise<void> {
+  if (stopping) return;
+  stopping = true;
+  process.exitCode = exitCode;
+  await cleanUp();
   process.exit();
 }
 

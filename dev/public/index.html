@@ -6,7 +6,6 @@
     <title>Understudy</title>
     <link rel="stylesheet" href="/workbench.css" />
     <link rel="stylesheet" href="/panel.css" />
-    <link rel="stylesheet" href="/picker.css" />
   </head>
   <body>
     <div id="root"></div>

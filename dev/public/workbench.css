@@ -97,3 +97,7 @@ body {
     padding: 0 4px;
   }
 }
+
+input[type='time']::-webkit-calendar-picker-indicator {
+  display: none;
+}

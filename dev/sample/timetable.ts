@@ -156,6 +156,20 @@ export const CLASSES = {
       pay_minor: 4000,
     },
   },
-  breath: { teacher: 'maya', studio: 'boathouse', inDays: 1, time: '10:00', substitutes: ['priya'],
-    details: { title: 'Breath and Stillness', format: 'Meditation', duration_min: 30, level: 'all', expected_attendance: 8, pay_minor: 3000, mat_orientation: 'Cushions in a half circle' } },
+  breath: {
+    teacher: 'maya',
+    studio: 'boathouse',
+    inDays: 1,
+    time: '10:00',
+    substitutes: ['priya'],
+    details: {
+      title: 'Breath and Stillness',
+      format: 'Meditation',
+      duration_min: 30,
+      level: 'all',
+      expected_attendance: 8,
+      pay_minor: 3000,
+      mat_orientation: 'Cushions in a half circle',
+    },
+  },
 } satisfies Record<string, WeeklyClass>;

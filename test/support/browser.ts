@@ -38,9 +38,8 @@ function recordQueries(request: Request) {
   const body = request.postData() ?? '';
   const messages = body.startsWith('{') ? [body] : [...new URLSearchParams(body).values()];
   for (const message of messages.filter((text) => text.includes('"structuredQuery"'))) {
-    JSON.parse(message, (key, value) =>
-      key === 'structuredQuery' ? recordQuery(value, QUERY_LOGS.app) : value,
-    );
+    const { addTarget, structuredAggregationQuery } = JSON.parse(message);
+    recordQuery(structuredAggregationQuery ?? addTarget.query.structuredQuery, QUERY_LOGS.app);
   }
 }
 

@@ -15,6 +15,11 @@ export interface WireQuery {
   orderBy?: { field: { fieldPath: string }; direction: string }[];
 }
 
+interface WireAggregation {
+  structuredQuery: WireQuery;
+  aggregations: Partial<Record<'sum' | 'avg', Pick<Condition, 'field'>>>[];
+}
+
 interface IndexField {
   fieldPath: string;
   order?: string;
@@ -51,7 +56,7 @@ function alternatives(filter?: Filter): Condition[][] {
   return parts.reduce((all, part) => all.flatMap((left) => part.map((right) => [...left, ...right])), [[]]);
 }
 
-function shape(query: WireQuery, conditions: Condition[]) {
+function shape(query: WireQuery, conditions: Condition[], summed: string[]) {
   const equal: IndexField[] = conditions
     .filter(({ op }) => EQUALITY.test(op))
     .map(({ field, op }) => ({
@@ -62,7 +67,7 @@ function shape(query: WireQuery, conditions: Condition[]) {
   const byName = sorted.at(-1)?.fieldPath === '__name__' ? sorted.pop() : undefined;
   const order = sorted.at(-1)?.order ?? 'ASCENDING';
   const ranges = conditions.filter(({ op }) => !EQUALITY.test(op)).map(({ field }) => field.fieldPath);
-  for (const fieldPath of ranges.sort()) {
+  for (const fieldPath of [...ranges.sort(), ...summed]) {
     if (!sorted.some((field) => field.fieldPath === fieldPath)) sorted.push({ fieldPath, order });
   }
   if (byName && byName.order !== order) sorted.push(byName);
@@ -83,14 +88,17 @@ function hasSingleFieldIndex(file: IndexFile, { collectionGroup, queryScope }: I
 }
 
 /** The indexes that production Firestore would ask for before it ran this query. */
-export function missingIndexes(query: WireQuery, file: IndexFile): Index[] {
+export function missingIndexes(sent: WireQuery | WireAggregation, file: IndexFile): Index[] {
+  const { structuredQuery: query, aggregations } =
+    'from' in sent ? { structuredQuery: sent, aggregations: [] } : sent;
+  const summed = aggregations.flatMap(({ sum, avg }) => (sum ?? avg)?.field.fieldPath ?? []);
   const { collectionId: collectionGroup, allDescendants } = query.from[0]!;
   // Only a recursive delete names no collection, and it needs no index.
   if (!collectionGroup) return [];
   const queryScope = allDescendants ? 'COLLECTION_GROUP' : 'COLLECTION';
 
   return alternatives(query.where).flatMap((conditions) => {
-    const { equal, sorted } = shape(query, conditions);
+    const { equal, sorted } = shape(query, conditions, summed);
     const needed = { collectionGroup, queryScope, fields: [...equal, ...sorted] };
     if (sorted.length === 0 || needed.fields.length === 1) {
       return needed.fields.every((field) => hasSingleFieldIndex(file, needed, field)) ? [] : [needed];

@@ -2,6 +2,7 @@ import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
 import type { PhoneState } from '../../dev/browser/phoneState';
 import { DEV_PREFIX } from '../../dev/browser/stored';
 import type { Person } from '../../dev/sample/cast';
+import { formatDate } from '../../domain/time';
 import { PHONE } from './chromium';
 import { connectClient } from './client';
 
@@ -69,16 +70,19 @@ export const phoneOf = (page: Page) => ({
 
   /** In the open date picker, picks a date such as `2027-03-14`. */
   async pickDate(date: string) {
-    const month = page.locator('[data-month]');
-    for (let shown; (shown = await month.getAttribute('data-month')) !== date.slice(0, 7);) {
-      await month.getByRole('button', { name: shown! < date ? 'Next month' : 'Previous month' }).click();
+    const picker = page.getByRole('dialog').last();
+    const day = picker.getByRole('button', { name: formatDate(date, 'EEEE d MMMM') });
+    const heading = picker.getByRole('heading', { name: /^\w+ \d{4}$/ });
+    for (let shown; (shown = await heading.innerText()) !== formatDate(date, 'MMMM yyyy');) {
+      const name = Date.parse(`15 ${shown}`) < Date.parse(date) ? 'Next month' : 'Previous month';
+      await picker.getByRole('button', { name }).click();
     }
-    await month.locator(`[value="${date}"]`).click();
+    await day.click();
   },
 
   /** In the open time picker, picks a time such as `18:30`. */
   async pickTime(time: string) {
-    const picker = page.locator('.picker');
+    const picker = page.getByRole('dialog').last();
     await picker.getByLabel('Time', { exact: true }).fill(time);
     await picker.getByRole('button', { name: 'Done' }).click();
   },

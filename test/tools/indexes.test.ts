@@ -44,6 +44,12 @@ test.each([
   ['an index with a field too few', query([is('a'), is('b')], ['c']), having('a c'), 'a b c'],
   ['one side of an or', query([all('OR', is('a'), is('b'))], ['c']), having('a c'), 'b c'],
   ['a field exempt from indexing', query([is('a')]), overriding([]), 'a'],
+  [
+    'a sum',
+    { structuredQuery: query([is('a')], ['b']), aggregations: [{ sum: { field: { fieldPath: 'c' } } }] },
+    having('a b'),
+    'a b c',
+  ],
   ['a collection group', query([is('a')], [], true), having(), 'a'],
 ])('names the missing index for %s', (_name, sent, file, fields) => {
   expect(missingIndexes(sent, file)).toMatchObject([{ fields: index(fields).fields }]);

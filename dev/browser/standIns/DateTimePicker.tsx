@@ -1,70 +1,52 @@
-import { useId, useState, type CSSProperties } from 'react';
-import { Modal } from 'react-native';
-import { useTheme } from 'react-native-paper';
-import { dateIn, instantOf, timeIn } from '../../../domain/time';
+import { useState } from 'react';
+import { monthAt } from '../../../domain/periods';
+import { dateIn, formatDate, instantOf, timeIn } from '../../../domain/time';
+import { Button, Sheet, Text } from '../../../src/components/common';
+import { MonthGrid } from '../../../src/components/MonthGrid';
 import type { DateTimePickerProps } from '../../../src/device/types';
-import { MonthGrid } from './MonthGrid';
-import { TimeGrid } from './TimeGrid';
-
-function useThemeVariables() {
-  const { colors, fonts, dark } = useTheme();
-  return {
-    colorScheme: dark ? 'dark' : 'light',
-    '--surface': colors.surface,
-    '--text': colors.onSurface,
-    '--muted': colors.onSurfaceVariant,
-    '--line': colors.outlineVariant,
-    '--accent': colors.primary,
-    '--on-accent': colors.onPrimary,
-    '--error': colors.error,
-    '--text-font': fonts.bodyMedium.fontFamily,
-    '--heading-font': fonts.titleMedium.fontFamily,
-  } as CSSProperties;
-}
+import { TimeChoices } from './TimeChoices';
 
 export function DateTimePicker(props: DateTimePickerProps) {
   const { title, mode, value, timeZone, minimumDate, maximumDate } = props;
   const dayOf = (moment: Date) => dateIn(moment.getTime(), timeZone);
+  const [month, setMonth] = useState(monthAt(value.getTime(), timeZone));
   const [time, setTime] = useState(timeIn(value.getTime(), timeZone));
-  const [skipped, setSkipped] = useState(false);
-  const titleId = useId();
+  const [problem, setProblem] = useState<string>();
 
   function pick(date: string) {
     const at = instantOf(date, time, timeZone);
-    if (at === null) setSkipped(true);
+    if (maximumDate && date > dayOf(maximumDate))
+      setProblem(`Choose a day up to ${formatDate(dayOf(maximumDate), 'd MMMM yyyy')}.`);
+    else if (at === null) setProblem(`A clock change skips ${time} on that day.`);
     else props.onPick(new Date(at));
   }
 
-  // The Modal takes the keyboard over from a sheet of the app's that may be open underneath.
   return (
-    <Modal transparent aria-labelledby={titleId} onRequestClose={() => props.onDismiss()}>
-      <div
-        className="picker-backdrop"
-        onClick={(event) => event.target === event.currentTarget && props.onDismiss()}
-      >
-        <div className="picker" style={useThemeVariables()}>
-          <h2 id={titleId}>{title}</h2>
-          {mode === 'date' ? (
-            <MonthGrid
-              value={dayOf(value)}
-              first={minimumDate && dayOf(minimumDate)}
-              last={maximumDate && dayOf(maximumDate)}
-              onPick={pick}
-            />
-          ) : (
-            <TimeGrid value={time} onChange={setTime} />
-          )}
-          {skipped && <p role="alert">A clock change skips {time} on that day.</p>}
-          <div className="picker-actions">
-            <button onClick={() => props.onDismiss()}>Cancel</button>
-            {mode === 'time' && (
-              <button className="picker-done" disabled={!time} onClick={() => pick(dayOf(value))}>
-                Done
-              </button>
-            )}
-          </div>
-        </div>
-      </div>
-    </Modal>
+    <Sheet
+      title={title}
+      onClose={() => props.onDismiss()}
+      footer={
+        mode === 'time' && (
+          <Button kind="main" label="Done" disabled={!time} onPress={() => pick(dayOf(value))} />
+        )
+      }
+    >
+      {problem && (
+        <Text role="alert" tone="danger">
+          {problem}
+        </Text>
+      )}
+      {mode === 'date' ? (
+        <MonthGrid
+          month={month}
+          onMonthChange={setMonth}
+          first={dayOf(value)}
+          earliest={minimumDate && dayOf(minimumDate)}
+          onPick={pick}
+        />
+      ) : (
+        <TimeChoices value={time} onChange={setTime} />
+      )}
+    </Sheet>
   );
 }
