@@ -1,9 +1,13 @@
 import { registerRootComponent } from 'expo';
+import { enableScreens } from 'react-native-screens';
 import { App } from '../../src/App';
 import { Workbench } from '../panel/Workbench';
 import { phoneState } from './phoneState';
 import { clock, services } from './services';
 import { tapNotification } from './standIns/notifications';
+
+// On by default on a phone. It is what hides the screens left behind.
+enableScreens();
 
 const handles = { services, clock, phoneState, tapNotification };
 
