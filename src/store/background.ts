@@ -2,7 +2,7 @@ import { shallowEqual } from 'react-redux';
 import { inTime } from '../repositories/failures';
 import { readOnce, type Source } from '../repositories/source';
 import type { Services } from '../services';
-import { reconcileAlerts } from './reconcile/alerts';
+import { ALERT_LISTS, reconcileAlerts } from './reconcile/alerts';
 import { reconcileCalendar } from './reconcile/calendar';
 import { reportFailure } from './report';
 import { selectDoorSources, selectStandingSources } from './selectors/standing';
@@ -14,7 +14,7 @@ import { readPermissions } from './sync/device';
 import { inTurn } from './sync/follow';
 import { readLastAccount } from './sync/session';
 
-const ESSENTIAL = ['profile', 'memberships', 'covers', 'inbox'];
+const ESSENTIAL = ['memberships', ...ALERT_LISTS];
 /** iOS allows about 30 seconds in all, and there are two rounds of reads. */
 const ROUND_MS = 10_000;
 

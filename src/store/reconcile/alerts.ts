@@ -11,6 +11,8 @@ import type { Context, RootState } from '../store';
 import { accountPrefix, plainShelf, readStored, writeStored } from '../stored';
 import { scheduleReminders, toLocal } from './reminders';
 
+export const ALERT_LISTS = ['profile', 'covers', 'acks', 'inbox'] as const;
+
 const memorySchema = z.object({
   /** Whether alerts were on at the last look. What came while they were off is never shown. */
   allowed: z.boolean(),
@@ -46,7 +48,7 @@ export async function reconcileAlerts(context: Context): Promise<void> {
   const { notifications } = context.device;
   const state = context.store.getState();
   const profile = selectProfile(state);
-  if (!profile || !selectAllLive(state, ['profile', 'covers', 'acks', 'inbox'])) return;
+  if (!profile || !selectAllLive(state, ALERT_LISTS)) return;
 
   const shelf = plainShelf(context);
   const key = `${accountPrefix(profile.id)}alerts`;

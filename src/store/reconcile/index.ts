@@ -9,7 +9,7 @@ import { selectNow } from '../slices/time';
 import type { Context, RootState } from '../store';
 import type { Cache } from '../sync/cache';
 import { follow, followInTurn, onForeground, type Stop, stopAll } from '../sync/follow';
-import { reconcileAlerts } from './alerts';
+import { ALERT_LISTS, reconcileAlerts } from './alerts';
 import { reconcileCalendar } from './calendar';
 import { describeDevice } from './profile';
 
@@ -31,7 +31,7 @@ const alertInputs = (state: RootState) => [
   ...coverInputs(state),
   selectInbox(state),
   selectPendingAcks(state),
-  selectAllLive(state, ['acks', 'inbox']),
+  selectAllLive(state, ALERT_LISTS),
   selectDevice(state).notifications,
 ];
 
