@@ -1,4 +1,5 @@
-import { TZDate, tzOffset } from '@date-fns/tz';
+import { tzOffset } from '@date-fns/tz';
+import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { format } from 'date-fns/format';
 
 export const MINUTE = 60_000;
@@ -26,12 +27,23 @@ export const endOf = (span: Span) => span.starts_at + span.duration_min * MINUTE
 /** Back-to-back classes do not overlap. */
 export const overlaps = (a: Span, b: Span) => a.starts_at < endOf(b) && b.starts_at < endOf(a);
 
-const offsetAt = (at: number, zone: string) => tzOffset(zone, new Date(at)) * MINUTE;
+const OFFSETS_KEPT = 10_000;
+const offsets = new Map<string, number>();
+
+/** Remembered by the quarter hour, on which clocks change: on a phone, Intl is a slow polyfill. */
+function offsetAt(at: number, zone: string) {
+  const key = `${zone} ${Math.floor(at / (15 * MINUTE))}`;
+  const offset = offsets.get(key) ?? tzOffset(zone, new Date(at)) * MINUTE;
+  if (offsets.size >= OFFSETS_KEPT) offsets.clear();
+  offsets.set(key, offset);
+  return offset;
+}
 
 export const isTimeZone = (zone: string) =>
   /^([A-Za-z_/-]+|Etc\/GMT[+-]\d{1,2})$/.test(zone) && !Number.isNaN(offsetAt(0, zone));
 
-export const formatIn = (at: number, zone: string, pattern: string) => format(new TZDate(at, zone), pattern);
+export const formatIn = (at: number, zone: string, pattern: string) =>
+  format(new UTCDateMini(at + offsetAt(at, zone)), pattern);
 
 /** The calendar date in a zone, as `2027-03-14`. */
 export const dateIn = (at: number, zone: string) =>
