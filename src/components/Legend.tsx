@@ -1,19 +1,17 @@
-import { type Tone, useTheme } from '../theme';
 import { Dot, Row, Text } from './common';
 
-export interface LegendEntry {
+interface LegendEntry {
   label: string;
-  tone: Tone;
+  color: string;
 }
 
 /** Hidden from screen readers, which get the same words with each mark. */
 export function Legend({ entries }: { entries: readonly LegendEntry[] }) {
-  const { tones } = useTheme();
   return (
     <Row aria-hidden wrap gap="md">
-      {entries.map(({ label, tone }) => (
+      {entries.map(({ label, color }) => (
         <Row key={label} gap="xs">
-          <Dot color={tones[tone].text} />
+          <Dot color={color} />
           <Text variant="caption" muted>
             {label}
           </Text>

@@ -1,5 +1,5 @@
 // @date-fns/tz reads zone offsets through Intl, which Hermes only partly has. The order matters.
-import '@formatjs/intl-getcanonicallocales/polyfill.js';
+// Of the polyfills that its README lists, only getCanonicalLocales is left out: Hermes has its own.
 import '@formatjs/intl-locale/polyfill.js';
 import '@formatjs/intl-pluralrules/polyfill.js';
 import '@formatjs/intl-pluralrules/locale-data/en.js';

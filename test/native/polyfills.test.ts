@@ -1,6 +1,5 @@
 // Node has a full Intl, which Hermes lacks. Without it, the entry's polyfills do all the work.
 for (const name of [
-  'getCanonicalLocales',
   'Locale',
   'PluralRules',
   'NumberFormat',

@@ -6,12 +6,13 @@ import { type Standing, standingOf } from '../../../domain/requests/wording';
 import { DAY } from '../../../domain/time';
 import { Card, SectionHeading, Text } from '../../components/common';
 import { nameDay, useDaySections } from '../../components/days';
-import { Legend, type LegendEntry } from '../../components/Legend';
+import { Legend } from '../../components/Legend';
 import { listState } from '../../components/listState';
 import { type DayMark, MonthGrid } from '../../components/MonthGrid';
 import { type MyClass, selectToday, useAppSelector, useCalendarClasses } from '../../store';
+import { type Tone, useTheme } from '../../theme';
 
-const DOTS: Record<Standing['tone'], LegendEntry> = {
+const DOTS: Record<Standing['tone'], { label: string; tone: Tone }> = {
   open: { label: 'Open', tone: 'neutral' },
   covered: { label: 'Covered', tone: 'covered' },
   sos: { label: 'SOS', tone: 'danger' },
@@ -31,6 +32,7 @@ function markOf(classes: readonly MyClass[]): DayMark {
 
 /** The grid, and the classes of the day chosen in it. */
 export function useMonthView() {
+  const { tones } = useTheme();
   const today = useAppSelector(selectToday);
   const [picked, setPicked] = useState<string>();
   const date = picked ?? today;
@@ -51,7 +53,9 @@ export function useMonthView() {
     grid: (
       <>
         <MonthGrid month={month} onMonthChange={showMonth} first={date} marks={marks} onPick={setPicked} />
-        <Legend entries={Object.values(DOTS)} />
+        <Legend
+          entries={Object.values(DOTS).map(({ label, tone }) => ({ label, color: tones[tone].text }))}
+        />
       </>
     ),
     freeDay: status === 'ready' && sections.length === 0 && (

@@ -40,11 +40,7 @@ export const InboxItem = memo(function InboxItem({ item, onOpen }: Props) {
   const time = formatClock(item.created_at, reader);
   const [icon, tone] = LOOKS[item.kind];
   return (
-    <Card
-      testID="inbox-item"
-      accessibilityLabel={`${item.read ? '' : 'Unread: '}${title}. ${body}, received ${time}`}
-      onPress={() => onOpen(item, link)}
-    >
+    <Card testID="inbox-item" onPress={() => onOpen(item, link)}>
       <Row gap="md" align="flex-start">
         <Tile icon={icon} tone={item.read ? 'neutral' : tone} size={36} />
         <Column grow gap="none">
@@ -56,7 +52,11 @@ export const InboxItem = memo(function InboxItem({ item, onOpen }: Props) {
               <Text variant="caption" tone={item.read ? 'neutral' : 'accent'}>
                 {time}
               </Text>
-              {!item.read && <Dot color={colors.accent} />}
+              {!item.read && (
+                <Row role="img" aria-label="Unread">
+                  <Dot color={colors.accent} />
+                </Row>
+              )}
             </Row>
           </Row>
           <Text variant="small" muted={item.read} numberOfLines={8}>

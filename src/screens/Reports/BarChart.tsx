@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { LoadingState, Row, Text, Touch } from '../../components/common';
-import { radius, space, type Tone, useTheme } from '../../theme';
+import { radius, space, useTheme } from '../../theme';
 
 export interface Bar {
   key: string;
@@ -10,7 +10,7 @@ export interface Bar {
   /** All of the bar in words, for screen readers. */
   description: string;
   /** Stacked from the bottom up. */
-  parts: readonly { tone: Tone; value: number }[];
+  parts: readonly { color: string; value: number }[];
 }
 
 interface Props {
@@ -27,7 +27,7 @@ const MOST_FULL_LABELS = 7;
 const totalOf = ({ parts }: Bar) => parts.reduce((sum, { value }) => sum + value, 0);
 
 export function BarChart({ bars, selected, onSelect, loading }: Props) {
-  const { colors, tones } = useTheme();
+  const { colors } = useTheme();
   const scale = HEIGHT / Math.max(1, ...bars.map(totalOf));
 
   function draw(bar: Bar) {
@@ -39,22 +39,19 @@ export function BarChart({ bars, selected, onSelect, loading }: Props) {
     } as const;
     const faded = selected !== undefined && bar.key !== selected;
     return (
-      <>
+      <View accessible={!onSelect} role="img" aria-label={bar.description} style={styles.picture}>
         <View style={[styles.plot, { borderColor: colors.border }]}>
           <Text {...words}>{totalOf(bar) > 0 && bar.caption}</Text>
           <View style={[styles.stack, faded && styles.faded]}>
-            {bar.parts.map(({ tone, value }) => (
-              <View
-                key={tone}
-                style={{ height: Math.ceil(value * scale), backgroundColor: tones[tone].text }}
-              />
+            {bar.parts.map(({ color, value }) => (
+              <View key={color} style={{ height: Math.ceil(value * scale), backgroundColor: color }} />
             ))}
           </View>
         </View>
         <Text {...words} center>
           {bars.length > MOST_FULL_LABELS ? bar.label[0] : bar.label}
         </Text>
-      </>
+      </View>
     );
   }
 
@@ -68,16 +65,11 @@ export function BarChart({ bars, selected, onSelect, loading }: Props) {
     <Row gap="none" align="flex-end" style={styles.chart}>
       {bars.map((bar) =>
         onSelect ? (
-          <Touch
-            key={bar.key}
-            aria-label={bar.description}
-            onPress={() => onSelect(bar.key)}
-            style={styles.bar}
-          >
+          <Touch key={bar.key} onPress={() => onSelect(bar.key)} style={styles.bar}>
             {draw(bar)}
           </Touch>
         ) : (
-          <View key={bar.key} accessible role="img" aria-label={bar.description} style={styles.bar}>
+          <View key={bar.key} style={styles.bar}>
             {draw(bar)}
           </View>
         ),
@@ -88,7 +80,8 @@ export function BarChart({ bars, selected, onSelect, loading }: Props) {
 
 const styles = StyleSheet.create({
   chart: { minHeight: HEIGHT + 2 * space.xl, justifyContent: 'center', marginHorizontal: -space.sm },
-  bar: { flex: 1, gap: space.xs },
+  bar: { flex: 1 },
+  picture: { gap: space.xs },
   plot: {
     height: HEIGHT + space.xl + space.xs,
     alignItems: 'center',

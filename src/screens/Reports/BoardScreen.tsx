@@ -5,13 +5,13 @@ import type { ClassRequest } from '../../../domain/model/requests';
 import { countClasses } from '../../../domain/text';
 import { ClassCard } from '../../components/ClassCard';
 import { badgeOf } from '../../components/classLook';
-import { Button, Card, type HelpTopic, List, Screen, SummaryCard, SwitchRow } from '../../components/common';
+import { Button, type HelpTopic, List, Screen, SummaryCard } from '../../components/common';
 import { useDaySections } from '../../components/days';
 import { listState } from '../../components/listState';
 import { ReopenButton } from '../../components/posterButtons';
 import { Remark } from '../../components/Remark';
 import type { ScreenProps } from '../../routes';
-import { selectProfile, useAction, useAppSelector, useBoardRequests, useNow, useOffline } from '../../store';
+import { useBoardRequests, useNow, useOffline } from '../../store';
 import type { Tone } from '../../theme';
 import { AdminReport, type ReportProps } from './AdminReport';
 
@@ -50,23 +50,6 @@ const BoardCard = memo(function BoardCard({ request }: { request: ClassRequest }
     />
   );
 });
-
-function WatchSwitch({ groupId }: { groupId: string }) {
-  const watched = useAppSelector(selectProfile)?.watched_groups ?? [];
-  const save = useAction('saveProfile');
-  const others = watched.filter((id) => id !== groupId);
-  return (
-    <Card rows>
-      <SwitchRow
-        label="Tell me of each claim"
-        detail={save.error ?? 'To keep your booking system current'}
-        value={watched.includes(groupId)}
-        disabled={save.offline}
-        onChange={(on) => save.run({ watched_groups: on ? [...others, groupId] : others })}
-      />
-    </Card>
-  );
-}
 
 const section = (title: string, tone: Tone, data: ClassRequest[]) => ({
   key: title,
@@ -109,8 +92,7 @@ function Board({ title, group, admin }: ReportProps) {
                   { value: covered.length, label: 'covered' },
                 ]}
               />
-              <WatchSwitch groupId={group.id} />
-              {offline && <Remark icon="offline" text="Connect to reopen a class or change your alerts" />}
+              {offline && <Remark icon="offline" text="Connect to reopen a class" />}
             </>
           )
         }

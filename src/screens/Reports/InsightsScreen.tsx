@@ -19,6 +19,7 @@ import { Legend } from '../../components/Legend';
 import { listState } from '../../components/listState';
 import type { ScreenProps } from '../../routes';
 import { useGroupHistory, useNow } from '../../store';
+import { useTheme } from '../../theme';
 import { AdminReport, type ReportProps } from './AdminReport';
 import { BarChart } from './BarChart';
 import { formatEarnings, formatWait, NO_FIGURE } from './figures';
@@ -43,10 +44,11 @@ const HELP: HelpTopic[] = [
   },
 ];
 
-const COVERED = { label: 'Covered', tone: 'covered' } as const;
-const UNCOVERED = { label: 'Not covered', tone: 'attention' } as const;
-
 function CoverageChart({ requests, period }: { requests: ClassRequest[]; period: Period }) {
+  const { tones } = useTheme();
+  // One is dark and one light, so that they differ without their hues.
+  const met = { label: 'Covered', color: tones.covered.text };
+  const missed = { label: 'Not covered', color: tones.attention.border };
   const { unit, slices } = slicesOf(period);
   const bars = slices.map((slice) => {
     const { covered, uncovered } = coverage(requests.filter(({ date }) => isWithin(date, slice)));
@@ -56,8 +58,8 @@ function CoverageChart({ requests, period }: { requests: ClassRequest[]; period:
       caption: String(covered + uncovered),
       description: `${formatPeriod(slice)}: ${covered} covered, ${uncovered} not covered`,
       parts: [
-        { ...COVERED, value: covered },
-        { ...UNCOVERED, value: uncovered },
+        { ...met, value: covered },
+        { ...missed, value: uncovered },
       ],
     };
   });
@@ -67,7 +69,7 @@ function CoverageChart({ requests, period }: { requests: ClassRequest[]; period:
         <Text variant="heading" headingLevel={2}>
           Classes by {unit}
         </Text>
-        <Legend entries={[COVERED, UNCOVERED]} />
+        <Legend entries={[met, missed]} />
       </Row>
       <BarChart bars={bars} />
     </Card>
