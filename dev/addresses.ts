@@ -2,6 +2,9 @@
 export const PROJECT_ID = 'demo-understudy';
 export const LOOPBACK = '127.0.0.1';
 
+/** The only servers that ever leave loopback. */
+const FOR_PHONES = ['web', 'auth', 'firestore', 'functions', 'switchboard'];
+
 /** Where everything local listens. The offset lets several backends share a machine. */
 export function localAddresses(offset: number, host = LOOPBACK) {
   const ports = {
@@ -17,9 +20,10 @@ export function localAddresses(offset: number, host = LOOPBACK) {
     eventarc: 4412 + offset,
     tasks: 4413 + offset,
   };
-  const origin = (name: keyof typeof ports) => `http://${host}:${ports[name]}`;
+  const hostOf = (name: keyof typeof ports) => (FOR_PHONES.includes(name) ? host : LOOPBACK);
+  const origin = (name: keyof typeof ports) => `http://${hostOf(name)}:${ports[name]}`;
   const functionUrl = (name: string) => `${origin('functions')}/${PROJECT_ID}/us-central1/${name}`;
-  return { offset, host, ports, origin, functionUrl };
+  return { offset, host, ports, hostOf, origin, functionUrl };
 }
 
 export type Addresses = ReturnType<typeof localAddresses>;

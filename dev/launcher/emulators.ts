@@ -2,7 +2,7 @@ import { mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'nod
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import production from '../../firebase.json';
-import { PROJECT_ID } from '../addresses';
+import { LOOPBACK, PROJECT_ID } from '../addresses';
 import { requestJson } from '../requestJson';
 import { addresses } from './environment';
 import { onStop } from './lifetime';
@@ -27,12 +27,12 @@ export function writeJson(file: string, value: unknown): void {
 }
 
 function configuration() {
-  const { host, ports } = addresses;
+  const { host, hostOf, ports } = addresses;
   return {
     firestore: { rules: fromRoot(production.firestore.rules) },
     functions: { source: 'functions', runtime: production.functions.runtime },
     emulators: {
-      ...Object.fromEntries(EMULATORS.map((name) => [name, { host, port: ports[name] }])),
+      ...Object.fromEntries(EMULATORS.map((name) => [name, { host: hostOf(name), port: ports[name] }])),
       firestore: { host, port: ports.firestore, websocketPort: ports.websocket },
       ui: { enabled: false },
       // Each test file keeps its data in a project of its own.
@@ -61,7 +61,10 @@ export async function startEmulators({ folder, concurrent, importFrom }: Emulato
         'emulators:start',
         '--only=auth,firestore,functions',
         `--project=${PROJECT_ID}`,
-        ...(concurrent ? [] : [`--inspect-functions=${addresses.ports.inspector}`]),
+        // One process comes with a debugger, which must not listen on the network.
+        ...(concurrent || addresses.host !== LOOPBACK
+          ? []
+          : [`--inspect-functions=${addresses.ports.inspector}`]),
         ...(importFrom ? [`--import=${importFrom}`] : []),
       ],
       cwd: folder,

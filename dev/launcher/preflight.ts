@@ -29,11 +29,12 @@ export function findChromium(): string {
 }
 
 export async function requireFreePorts(names: PortName[]): Promise<void> {
-  const { offset, host, ports } = addresses;
+  const { offset, hostOf, ports } = addresses;
   if (!Number.isInteger(offset) || offset < 0) {
     throw new LaunchError('UNDERSTUDY_PORT_OFFSET must be a whole number, such as 100.');
   }
   for (const name of names) {
+    const host = hostOf(name);
     const probe = createServer().listen(ports[name], host);
     await once(probe, 'listening').catch((error: NodeJS.ErrnoException) => {
       throw new LaunchError(
