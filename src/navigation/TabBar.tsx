@@ -58,22 +58,22 @@ function Tab({ name, active, count, onPress }: TabProps) {
     >
       <View style={[styles.pill, { backgroundColor: active ? colors.accentSoft : colors.surface }]}>
         <Icon name={tabIcons[name]} size={22} color={color} weight={active ? 'duotone' : 'regular'} />
-        {count > 0 && (
-          <View style={[styles.count, { backgroundColor: colors.accent, borderColor: colors.surface }]}>
-            <Text
-              variant="caption"
-              center
-              allowFontScaling={false}
-              style={[styles.label, { color: colors.surface }]}
-            >
-              {count > 99 ? '99+' : count}
-            </Text>
-          </View>
-        )}
       </View>
       <Text variant="caption" allowFontScaling={false} style={[styles.label, { color }]}>
         {name}
       </Text>
+      {count > 0 && (
+        <View style={[styles.count, { backgroundColor: colors.accent, borderColor: colors.surface }]}>
+          <Text
+            variant="caption"
+            center
+            allowFontScaling={false}
+            style={[styles.label, { color: colors.surface }]}
+          >
+            {count > 99 ? '99+' : count}
+          </Text>
+        </View>
+      )}
     </Touch>
   );
 }
@@ -92,8 +92,8 @@ const styles = StyleSheet.create({
   pill: { width: 48, height: 30, borderRadius: 15, alignItems: 'center', justifyContent: 'center' },
   count: {
     position: 'absolute',
-    top: -4,
-    right: -2,
+    top: 3,
+    left: '56%',
     minWidth: 20,
     paddingHorizontal: space.xs,
     borderRadius: 10,

@@ -1,26 +1,22 @@
 import { createContext, useContext, useMemo, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  PaperProvider,
-  type MD3Theme,
-} from 'react-native-paper';
+import { configureFonts, DefaultTheme, PaperProvider, type MD3Theme } from 'react-native-paper';
 import { buildTheme, fonts, radius, type AccentName, type Scheme, type Theme } from './tokens';
 
 const ThemeContext = createContext(buildTheme('light', 'indigo'));
 
 export const useTheme = () => useContext(ThemeContext);
 
+/** Both schemes start from `DefaultTheme`: importing `MD3DarkTheme` would bundle all of Paper. */
 function toPaper({ dark, colors, tones }: Theme): MD3Theme {
-  const base = dark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...base,
+    ...DefaultTheme,
+    dark,
     roundness: radius,
     fonts: configureFonts({ config: { fontFamily: fonts.text, fontWeight: 'normal', letterSpacing: 0 } }),
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
+      backdrop: colors.scrim,
       primary: colors.accent,
       onPrimary: colors.surface,
       primaryContainer: colors.accentSoft,

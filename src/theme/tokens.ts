@@ -46,17 +46,17 @@ const grounds = {
   },
 };
 
-/** `text` is readable on `fill` (a card or banner) and on `badge`. */
+/** `text` is readable on `fill` (a card or banner) and on `badge`. `mark` is for dots and bars. */
 const statusTones = {
   light: {
-    covered: { text: '#12612F', fill: '#E9F7EE', badge: '#CBEBD6', border: '#9DD3B0' },
-    danger: { text: '#A91B1B', fill: '#FDF0EF', badge: '#FBDAD8', border: '#F0B0AC' },
-    attention: { text: '#784A00', fill: '#FFF7E3', badge: '#FBE5B0', border: '#E8C675' },
+    covered: { text: '#12612F', mark: '#1A9850', fill: '#E9F7EE', badge: '#CBEBD6', border: '#9DD3B0' },
+    danger: { text: '#A91B1B', mark: '#E02424', fill: '#FDF0EF', badge: '#FBDAD8', border: '#F0B0AC' },
+    attention: { text: '#784A00', mark: '#BF7900', fill: '#FFF7E3', badge: '#FBE5B0', border: '#E8C675' },
   },
   dark: {
-    covered: { text: '#7EDDA0', fill: '#12271D', badge: '#1A3F2B', border: '#27573B' },
-    danger: { text: '#FFA3A0', fill: '#2C171B', badge: '#522024', border: '#6E2D31' },
-    attention: { text: '#F6C965', fill: '#292113', badge: '#453514', border: '#644D1D' },
+    covered: { text: '#7EDDA0', mark: '#7EDDA0', fill: '#12271D', badge: '#1A3F2B', border: '#27573B' },
+    danger: { text: '#FFA3A0', mark: '#FF7B76', fill: '#2C171B', badge: '#522024', border: '#6E2D31' },
+    attention: { text: '#F6C965', mark: '#F6C965', fill: '#292113', badge: '#453514', border: '#644D1D' },
   },
 };
 
@@ -91,9 +91,16 @@ export function buildTheme(scheme: Scheme, accentName: AccentName) {
   const { gradient, ...accent } = accents[accentName][scheme];
   const colors = { ...grounds[scheme], ...accent, ...onGradient };
   const tones = {
-    neutral: { text: colors.muted, fill: colors.surface, badge: colors.raised, border: colors.border },
+    neutral: {
+      text: colors.muted,
+      mark: colors.outline,
+      fill: colors.surface,
+      badge: colors.raised,
+      border: colors.border,
+    },
     accent: {
       text: colors.accent,
+      mark: colors.accent,
       fill: colors.accentSoft,
       badge: colors.accentSoft,
       border: colors.accentSoft,
@@ -109,7 +116,8 @@ export type Tone = keyof Theme['tones'];
 /** The same format gets the same dot on every device, however it is spaced or capitalised. */
 export function formatColor(format: string) {
   const letters = [...format.toLowerCase().replace(/\s/g, '')];
-  const hash = letters.reduce((sum, letter) => (sum * 31 + letter.charCodeAt(0)) % 1009, 0);
+  // With this multiplier, no two of the eight commonest formats share a colour.
+  const hash = letters.reduce((sum, letter) => (sum * 518 + letter.charCodeAt(0)) % 1009, 0);
   return dotColors[hash % dotColors.length];
 }
 

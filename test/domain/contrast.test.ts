@@ -44,8 +44,14 @@ describe.each(themes)('$key', ({ colors, tones, gradient }) => {
     expect(below(4.5, [colors.onGradient, colors.onGradientMuted], gradient)).toEqual([]);
   });
 
-  test('the outlines of controls keep 3', () => {
-    expect(below(3, [colors.outline], [colors.background, colors.surface])).toEqual([]);
+  test('outlines, dots and bars keep 3', () => {
+    expect(
+      below(
+        3,
+        allTones.map(({ mark }) => mark),
+        [colors.background, colors.surface],
+      ),
+    ).toEqual([]);
   });
 });
 

@@ -15,7 +15,7 @@ export interface Labelled {
   error?: string;
 }
 
-/** A label above any control, and its error and hint below. */
+/** A label above any control, and its hint or error below. */
 export function FieldFrame({ label, hint, error, children }: Labelled & { children: ReactNode }) {
   useAnnouncement(error);
   return (
@@ -27,7 +27,7 @@ export function FieldFrame({ label, hint, error, children }: Labelled & { childr
           {error}
         </Text>
       ) : null}
-      {hint ? (
+      {hint && !error ? (
         <Text variant="small" muted>
           {hint}
         </Text>

@@ -78,7 +78,7 @@ export function ScreenHeader({ title, actions, help, onBack, isTab }: HeaderProp
             Offline
           </Text>
           <Text variant="small" tone="attention" grow>
-            Showing what was saved
+            Waiting for a connection
           </Text>
         </Row>
       )}

@@ -14,7 +14,7 @@ export function SectionHeading({ title, count, tone = 'accent' }: SectionHeading
   const { tones } = useTheme();
   return (
     <Row style={styles.heading}>
-      <View style={[styles.tick, { backgroundColor: tones[tone].text }]} />
+      <View style={[styles.tick, { backgroundColor: tones[tone].mark }]} />
       <Text variant="heading" headingLevel={2} grow>
         {title}
       </Text>

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { space } from '../../theme';
@@ -17,7 +18,9 @@ interface Props {
 }
 
 export function Sheet({ title, visible = true, onClose, children, footer }: Props) {
-  if (!visible) return null;
+  // A link can open another screen over this one, and the sheet must not cover that.
+  const focused = useIsFocused();
+  if (!visible || !focused) return null;
   return (
     <Overlay label={title} placement="bottom" onClose={onClose} above={<FeedbackOutlet />}>
       <Row style={styles.header}>

@@ -19,7 +19,7 @@ export function Text({ variant = 'body', tone, muted, center, grow, headingLevel
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
       style={[
         typeScale[variant],
-        { color, flexShrink: 1 },
+        { color, flexShrink: 1, minWidth: 0 },
         center && { textAlign: 'center' },
         grow && { flex: 1 },
         style,

@@ -13,8 +13,8 @@ export interface Notice {
   action?: { label: string; onPress: () => unknown };
 }
 
-const SHOWN_MS = 4000;
-const SHOWN_WITH_ACTION_MS = 8000;
+/** Long enough to read it, and then to reach its action. */
+const shownFor = ({ message, action }: Notice) => 3000 + 50 * message.length + (action ? 4000 : 0);
 
 export function Toast({ notice, onDone }: { notice: Notice | undefined; onDone: () => void }) {
   const { colors } = useTheme();
@@ -23,7 +23,7 @@ export function Toast({ notice, onDone }: { notice: Notice | undefined; onDone: 
   useAnnouncement(notice?.message);
   useEffect(() => {
     if (!notice) return;
-    const timer = setTimeout(onDone, notice.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
+    const timer = setTimeout(onDone, shownFor(notice));
     return () => clearTimeout(timer);
   }, [notice, onDone]);
 

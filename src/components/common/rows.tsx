@@ -88,7 +88,8 @@ function ToggleRow({
 /** The whole row is the switch, so the track is only its picture: a second control inside would be read twice. */
 export function SwitchRow(props: ToggleProps) {
   const { colors } = useTheme();
-  const track = props.value && !props.disabled ? colors.accent : colors.outline;
+  const ink = props.value && !props.disabled ? colors.accent : colors.outline;
+  const [track, thumb] = props.value ? [ink, colors.surface] : [colors.raised, ink];
   return (
     <ToggleRow role="switch" {...props}>
       <View
@@ -97,7 +98,7 @@ export function SwitchRow(props: ToggleProps) {
           { backgroundColor: track, alignItems: props.value ? 'flex-end' : 'flex-start' },
         ]}
       >
-        <View style={[styles.thumb, { backgroundColor: colors.surface }]} />
+        <View style={[styles.thumb, { backgroundColor: thumb }]} />
       </View>
     </ToggleRow>
   );

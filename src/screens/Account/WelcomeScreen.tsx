@@ -1,11 +1,13 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button, Column, Explainer, Row, Text } from '../../components/common';
 import { Mark } from '../../components/Mark';
 import type { ScreenProps } from '../../routes';
 import { space } from '../../theme';
+import { WelcomePicture } from './WelcomePicture';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
+  const roomy = useWindowDimensions().height >= 800;
   return (
     <SafeAreaView role="main" style={styles.screen}>
       <ScrollView tabIndex={0} contentContainerStyle={styles.story}>
@@ -13,6 +15,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
           <Mark size={48} />
           <Text variant="title">Understudy</Text>
         </Row>
+        {roomy && <WelcomePicture />}
         <Text variant="display" headingLevel={1}>
           Your class, covered by{' '}
           <Text variant="display" tone="accent">
@@ -29,7 +32,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
           <Explainer
             icon="key"
             title="Hand over the room"
-            body="Door code, music and regulars, even with no signal."
+            body="Door code, music and regulars, offline too."
           />
         </Column>
       </ScrollView>

@@ -56,13 +56,13 @@ function GroupPage({ group, me }: GroupView) {
         {isAdmin && (
           <SwitchRow
             label="Tell me of each claim"
-            detail="So that you can update your booking system."
+            detail="To update your booking system."
             {...listSwitch('watched_groups', group.id)}
           />
         )}
         <SwitchRow
           label="Mute this group"
-          detail="SOS and changes to your covers still reach you."
+          detail="SOS and changes still get through."
           {...listSwitch('muted_groups', group.id)}
         />
       </Card>

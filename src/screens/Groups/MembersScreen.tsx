@@ -96,7 +96,7 @@ function Members({ group, me }: GroupView) {
         sections={[
           {
             key: 'members',
-            title: group.name,
+            title: 'In the group',
             count: members.items.length,
             data: members.items.filter(matches),
           },
