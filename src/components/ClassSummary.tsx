@@ -1,6 +1,7 @@
+import { StyleSheet, View } from 'react-native';
 import { formatClock, formatDay, type Span, studioTime } from '../../domain/time';
 import { useReader } from '../store';
-import { formatColor, type Tone } from '../theme';
+import { formatColor, space, type Tone } from '../theme';
 import { Badge, Dot, type IconName, Row, Text } from './common';
 
 export interface ClassBadge {
@@ -29,17 +30,22 @@ export function ClassSummary({ format, title, studio, badge, large }: Props) {
         </Text>
         {badge && <Badge {...badge} />}
       </Row>
-      <Text variant={large ? 'title' : 'heading'} numberOfLines={large ? undefined : 2}>
-        {title ?? 'Untitled class'}
-      </Text>
-      {studio ? (
-        <Text variant={large ? 'body' : 'small'} muted numberOfLines={large ? undefined : 1}>
-          {studio}
+      <View style={large ? styles.stacked : styles.inline}>
+        <Text variant={large ? 'title' : 'heading'} numberOfLines={large ? undefined : 2}>
+          {title ?? 'Untitled class'}
         </Text>
-      ) : null}
+        {studio ? (
+          <Text variant={large ? 'body' : 'small'} muted numberOfLines={large ? undefined : 1}>
+            {studio}
+          </Text>
+        ) : null}
+      </View>
     </>
   );
 }
+
+/** Short facts on one line. The typeface's space is too thin to set a dot apart by itself. */
+export const dotted = (...parts: (string | false)[]) => parts.filter(Boolean).join('  ·  ');
 
 export type ZonedSpan = Span & { timezone: string };
 
@@ -52,5 +58,10 @@ export function ClassTime({ span, hideDay }: { span: ZonedSpan; hideDay?: boolea
     formatClock(span.starts_at, reader) + (studio ? ` (${studio})` : ''),
     `${span.duration_min}\u00A0min`,
   ];
-  return <Text variant="small">{parts.filter(Boolean).join(' · ')}</Text>;
+  return <Text variant="small">{dotted(...parts)}</Text>;
 }
+
+const styles = StyleSheet.create({
+  stacked: { gap: space.xs },
+  inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
+});

@@ -39,9 +39,7 @@ function askOfSubstitute({ flags, check_in }: Pick<Cover, 'flags' | 'check_in'>)
   if (flags.includes('cant_make_it')) return 'You said you can’t make it. The poster and admins were told.';
   if (flags.includes('removed')) return 'You are no longer in this group. Teach the class, or release it.';
   if (flags.includes('changed')) return 'The time, studio or pay changed. Confirm it, or release the class.';
-  return check_in === 'asked' || check_in === 'unanswered'
-    ? 'Still on? Confirm that you are coming.'
-    : undefined;
+  return check_in === 'asked' || check_in === 'unanswered' ? 'Still on? Please confirm.' : undefined;
 }
 
 /** What the badge alone does not say. */

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import * as z from 'zod';
 import type { RequestFields } from '../../../domain/requests/fields';
@@ -54,9 +54,20 @@ export function useClassForm({ name, initial, rulesFor }: Options) {
     return subscribe({ formState: { values: true }, callback: keep });
   }, [subscribe, unsent, initial, id]);
 
+  const sending = useRef(false);
+  /** Like `handleSubmit`, but a second tap that lands before the button turns busy does nothing. */
+  const handleSend = (send: (fields: RequestFields) => Promise<void>) => async () => {
+    if (sending.current) return;
+    sending.current = true;
+    await form
+      .handleSubmit(send)()
+      .finally(() => (sending.current = false));
+  };
+
   return {
     form,
     id,
+    handleSend,
     /** Call it once the form is sent. */
     forget: unsent.discard,
     /** Present while the form holds what was typed on an earlier visit. */

@@ -1,10 +1,18 @@
+import { useStore } from 'react-redux';
 import type { ClassRequest } from '../../../domain/model/requests';
 import type { SavedClass, Studio } from '../../../domain/model/timetable';
 import { FIELD_LABELS } from '../../../domain/requests/fields';
 import { listWords, plural } from '../../../domain/text';
 import { upcomingAt } from '../../../domain/timetable/saving';
 import { useServices } from '../../services';
-import { selectPostedRequests, selectSaved, useAction, useAppSelector } from '../../store';
+import {
+  type RootState,
+  selectListedRequest,
+  selectPostedRequests,
+  selectSaved,
+  useAction,
+  useAppSelector,
+} from '../../store';
 import { useConfirm, useToast } from '../common';
 
 const SHARED_FIELDS = ['door_code', 'address'] as const;
@@ -20,7 +28,8 @@ interface Saving {
 export function useSaveClass() {
   const { clock } = useServices();
   const { studios } = useAppSelector(selectSaved);
-  const posted = useAppSelector(selectPostedRequests);
+  // Read afresh each time: the question can outlast the form that raised it.
+  const store = useStore<RootState>();
   const save = useAction('saveClass');
   const edit = useAction('editRequest');
   const confirm = useConfirm();
@@ -28,7 +37,10 @@ export function useSaveClass() {
 
   async function update(requests: ClassRequest[], changes: Partial<Studio>) {
     const outcomes = await Promise.all(
-      requests.map(({ id, revision }) => edit.run({ request_id: id, revision, ...changes })),
+      requests.map((request) => {
+        const { id, revision } = selectListedRequest(store.getState(), request.id) ?? request;
+        return edit.run({ request_id: id, revision, ...changes });
+      }),
     );
     const failed = requests.filter((_, index) => !outcomes[index]?.ok);
     const failure = outcomes.find((outcome) => !outcome.ok);
@@ -42,7 +54,9 @@ export function useSaveClass() {
     const before = studios.find(({ id }) => id === studio.id);
     if (!before) return;
     const changed = SHARED_FIELDS.filter((name) => before[name] !== studio[name]);
-    const requests = upcomingAt(before, posted, clock.now()).filter(({ id }) => id !== except);
+    const requests = upcomingAt(before, selectPostedRequests(store.getState()), clock.now()).filter(
+      ({ id }) => id !== except,
+    );
     if (changed.length === 0 || requests.length === 0) return;
     const what = listWords(changed.map((name) => FIELD_LABELS[name].toLowerCase()));
     const agreed = await confirm({

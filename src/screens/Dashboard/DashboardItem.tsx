@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import type { CoverAck } from '../../../domain/model/people';
 import { awaitsConfirmation } from '../../../domain/requests/permissions';
+import { AwayCard } from '../../components/AwayCard';
+import { CalendarSyncBanner } from '../../components/CalendarSyncBanner';
 import { ClassCard } from '../../components/ClassCard';
 import { Card, Column, Icon, Row, Text, Tile } from '../../components/common';
 import { BackOutButton, ConfirmButton, DoorButton } from '../../components/coverButtons';
@@ -60,6 +62,8 @@ function AfterCoverCard({ ack }: { ack: CoverAck }) {
 export function DashboardItem({ row }: { row: DashboardRow }) {
   if ('ack' in row) return <AfterCoverCard ack={row.ack} />;
   if ('invite' in row) return <ReceivedInvite invite={row.invite} />;
+  if ('away' in row) return <AwayCard period={row.away} />;
+  if (!('item' in row)) return <CalendarSyncBanner />;
   const { item, underDay } = row;
   return underDay || item.status === 'draft' ? (
     <ClassCard item={item} hideDay={underDay} />

@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { timeIn } from '../../../domain/time';
-import { AwayBanners } from '../../components/AwayBanners';
-import { CalendarSyncBanner } from '../../components/CalendarSyncBanner';
 import {
   Button,
   EmptyState,
@@ -14,11 +12,10 @@ import {
 } from '../../components/common';
 import { listState } from '../../components/listState';
 import {
-  selectCalendarSync,
   selectDashboardStatus,
   selectFigures,
+  selectMemberships,
   selectMyClasses,
-  selectNextCover,
   selectNow,
   selectProfile,
   selectSavedClasses,
@@ -77,16 +74,15 @@ export function DashboardScreen() {
   const nothingSaved = useAppSelector(
     (state) => selectTimetableStatus(state) === 'ready' && selectSavedClasses(state).length === 0,
   );
-  const coverOffCalendar = useAppSelector(
-    (state) =>
-      selectNextCover(state) !== undefined && ['denied', 'failed'].includes(selectCalendarSync(state)),
-  );
+  const alone = useAppSelector((state) => selectMemberships(state).length === 0);
 
   const post = () => (nothingSaved ? navigation.navigate('RequestForm') : navigation.navigate('QuickPost'));
   const empty: EmptyStateProps = {
     icon: 'calendarCheck',
     title: 'No classes to cover',
-    message: 'Can’t teach a class? Post it once, and your group sees it right away.',
+    message: alone
+      ? 'Requests go to a group that you trust. Create or join one in the Groups tab.'
+      : 'Can’t teach a class? Post it once, and your group sees it right away.',
     action: { label: 'Post a request', onPress: post },
   };
   const emptyBelowRows = status === 'ready' && noClasses && sections.some(({ data }) => data.length > 0);
@@ -120,8 +116,6 @@ export function DashboardScreen() {
                 onPress={() => navigation.navigate('TimeOff')}
               />
             </Row>
-            {coverOffCalendar && <CalendarSyncBanner />}
-            <AwayBanners />
           </>
         }
         sections={sections}

@@ -1,10 +1,13 @@
 import { useMemo } from 'react';
 import type { Invite } from '../../../domain/model/groups';
 import type { CoverAck } from '../../../domain/model/people';
+import type { Away } from '../../../domain/timetable/away';
 import type { AnyClass } from '../../components/classLook';
 import type { ListSection } from '../../components/common';
 import { useDaySections } from '../../components/days';
 import {
+  selectAway,
+  selectCalendarSync,
   selectDrafts,
   selectInvites,
   selectMyClasses,
@@ -17,7 +20,9 @@ import {
 export type DashboardRow =
   | { key: string; item: AnyClass; underDay?: boolean }
   | { key: string; ack: CoverAck }
-  | { key: string; invite: Invite };
+  | { key: string; invite: Invite }
+  | { key: string; away: Away }
+  | { key: 'calendar' };
 
 const classRow = (item: AnyClass) => ({ key: item.id, item });
 
@@ -29,6 +34,8 @@ export function useDashboardSections(): ListSection<DashboardRow>[] {
   const acks = useAppSelector(selectPendingAcks);
   const invites = useAppSelector(selectInvites);
   const drafts = useAppSelector(selectDrafts);
+  const periods = useAppSelector(selectAway);
+  const calendarSync = useAppSelector(selectCalendarSync);
   const days = useDaySections(
     useMemo(
       () => classes.filter((item) => item !== next && !troubled.includes(item)),
@@ -42,6 +49,7 @@ export function useDashboardSections(): ListSection<DashboardRow>[] {
       ...acks.map((ack) => ({ key: `ack/${ack.request_id}`, ack })),
       ...invites.map((invite) => ({ key: invite.id, invite })),
       ...drafts.map(classRow),
+      ...(next && ['denied', 'failed'].includes(calendarSync) ? [{ key: 'calendar' } as const] : []),
     ];
     return [
       { key: 'next', title: 'Your next cover', data: next ? [classRow(next)] : [] },
@@ -52,10 +60,11 @@ export function useDashboardSections(): ListSection<DashboardRow>[] {
         count: attention.length,
         data: attention,
       },
+      { key: 'away', title: 'Time off', data: periods.map((away) => ({ key: `away/${away.from}`, away })) },
       ...days.map((day) => ({
         ...day,
         data: day.data.map((item) => ({ ...classRow(item), underDay: true })),
       })),
     ];
-  }, [next, troubled, acks, invites, drafts, days]);
+  }, [next, troubled, acks, invites, drafts, calendarSync, periods, days]);
 }

@@ -8,6 +8,7 @@ import { formatStart } from '../../../domain/time';
 import { findTimetableClash } from '../../../domain/timetable/occurrences';
 import { FINAL_CLAIM } from '../../components/ClaimOrPass';
 import { describeClash } from '../../components/ClashRemark';
+import { dotted } from '../../components/ClassSummary';
 import { Card, CheckRow, Sheet, useConfirm, useToast } from '../../components/common';
 import { Submit } from '../../components/Submit';
 import { useServices } from '../../services';
@@ -100,6 +101,4 @@ export function ClaimSeveralSheet({ requests, onClose }: Props) {
 }
 
 const describeOffer = ({ title, studio, duration_min, pay_minor, currency }: ClassRequest) =>
-  [title, studio, `${duration_min} min`, pay_minor !== null && formatMoney(pay_minor, currency)]
-    .filter(Boolean)
-    .join(' · ');
+  dotted(title, studio, `${duration_min} min`, pay_minor !== null && formatMoney(pay_minor, currency));

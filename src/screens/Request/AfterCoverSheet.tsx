@@ -1,5 +1,6 @@
 import { AFTER_COVER_MESSAGE } from '../../../domain/alerts/wording';
 import { formatDay } from '../../../domain/time';
+import { dotted } from '../../components/ClassSummary';
 import { Column, Row, Sheet, Text, Tile } from '../../components/common';
 import { Remark } from '../../components/Remark';
 import { Submit } from '../../components/Submit';
@@ -51,7 +52,7 @@ export function AfterCoverSheet({ route, navigation }: ScreenProps<'AfterCover'>
               {taught.title}
             </Text>
             <Text variant="small" muted numberOfLines={2}>
-              {formatDay(taught.starts_at, reader.timezone)} · {taught.studio}
+              {dotted(formatDay(taught.starts_at, reader.timezone), taught.studio)}
             </Text>
           </Column>
         )}

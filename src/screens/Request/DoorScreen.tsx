@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { LEVEL_LABELS } from '../../../domain/requests/wording';
 import { AddressLink, HandoffCard } from '../../components/ClassFacts';
 import { badgeOf } from '../../components/classLook';
-import { ClassSummary, ClassTime } from '../../components/ClassSummary';
+import { ClassSummary, ClassTime, dotted } from '../../components/ClassSummary';
 import { Banner, Card, Column, Screen, Text } from '../../components/common';
 import { Remark } from '../../components/Remark';
 import type { ScreenProps } from '../../routes';
@@ -69,7 +69,7 @@ export function DoorScreen({ route, navigation }: ScreenProps<'Door'>) {
         {request && (
           <Remark
             icon="groups"
-            text={LEVEL_LABELS[request.level] + (crowd == null ? '' : ` · ${crowd} expected`)}
+            text={dotted(LEVEL_LABELS[request.level], crowd != null && `${crowd} expected`)}
           />
         )}
       </Card>

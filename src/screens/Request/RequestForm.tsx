@@ -43,7 +43,7 @@ function PostingOptions({ form }: { form: ClassForm }) {
 export function RequestForm({ start, onDone }: { start: FormStart; onDone: () => void }) {
   const navigation = useNavigation();
   const offline = useOffline();
-  const { editing, draftId } = start;
+  const { editing, draft } = start;
   const { form, failure, sending, drafting, ...sender } = useRequestForm(start, onDone);
   const [groupId, format, sos] = useWatch({ control: form.control, name: ['group_id', 'format', 'sos'] });
   const { timezone, currency } = sender.localityOf(groupId);
@@ -93,7 +93,7 @@ export function RequestForm({ start, onDone }: { start: FormStart; onDone: () =>
   );
 
   return (
-    <Screen title={editing ? 'Edit request' : draftId ? 'Draft' : 'New request'} body="form" footer={footer}>
+    <Screen title={editing ? 'Edit request' : draft ? 'Draft' : 'New request'} body="form" footer={footer}>
       <RestoredNotice startOver={sender.startOver} />
       <ClassFields
         form={form}
@@ -103,12 +103,12 @@ export function RequestForm({ start, onDone }: { start: FormStart; onDone: () =>
         formatFixed={sender.claimed}
       />
       {!editing && <PostingOptions form={form} />}
-      {draftId && (
+      {draft && (
         <DeleteButton
           noun="draft"
           message="Nobody else has seen it."
           action="discardDraft"
-          input={{ request_id: draftId }}
+          input={{ request_id: draft.id }}
           onDone={sender.leave}
         />
       )}

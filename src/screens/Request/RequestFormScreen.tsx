@@ -11,7 +11,7 @@ export function RequestFormScreen({ route, navigation }: ScreenProps<'RequestFor
   const { start, status, retry } = useFormStart(params);
   const hasGroup = useAppSelector(selectGroups).length > 0;
 
-  if (start && (hasGroup || start.draftId))
+  if (start && (hasGroup || start.draft))
     return (
       <RequestForm
         key={start.name}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { ClassRequest } from '../../../domain/model/requests';
+import type { ClassRequest, Draft } from '../../../domain/model/requests';
 import { type ClassText, joinStart, openingText, toText } from '../../../domain/requests/form';
 import { MINUTE } from '../../../domain/time';
 import { nextDate } from '../../../domain/timetable/occurrences';
@@ -21,7 +21,7 @@ import {
 export interface FormStart {
   name: string;
   initial: ClassValues;
-  draftId?: string;
+  draft?: Draft;
   /** The published request that the form edits. */
   editing?: ClassRequest;
 }
@@ -48,15 +48,17 @@ export function useFormStart({
   if (id ?? copyOf) statuses.push(source.status, handoff.status === 'gone' ? 'ready' : handoff.status);
   const status: Status = statuses.find((each) => each !== 'ready') ?? 'ready';
 
-  /** The same class at its next time, with the door code that its studio has today. */
+  /** The same class at its next time, with the address and door code that its studio has today. */
   function again(earlier: ClassRequest): ClassText {
     const locality = localityOf(earlier.group_id);
     const slot = weeklySlotOf(earlier.starts_at, earlier.timezone);
-    const door_code = findStudio(studios, earlier.studio)?.door_code ?? handoff.value?.door_code;
+    const studio = findStudio(studios, earlier.studio);
+    const address = studio?.address ?? earlier.address;
+    const door_code = studio?.door_code ?? handoff.value?.door_code;
     const pay_minor = earlier.currency === locality.currency ? earlier.pay_minor : null;
     const from = Math.max(clock.now(), earlier.starts_at - MINUTE);
     return {
-      ...toText({ ...earlier, ...handoff.value, door_code, pay_minor }, locality),
+      ...toText({ ...earlier, ...handoff.value, address, door_code, pay_minor }, locality),
       starts_at: joinStart(nextDate(slot, earlier.timezone, from), slot.time),
     };
   }
@@ -74,7 +76,7 @@ export function useFormStart({
     setStart({
       name,
       initial: { ...text(), sos: false, weekly: null },
-      draftId: draft?.id,
+      draft,
       editing: id ? request : undefined,
     });
 

@@ -34,7 +34,7 @@ export function isWeekly(
 }
 
 /** The request form's state and its three ways out: publish, save as a draft, save an edit. */
-export function useRequestForm({ name, initial, draftId, editing }: FormStart, onDone: () => void) {
+export function useRequestForm({ name, initial, draft, editing }: FormStart, onDone: () => void) {
   const { clock, device } = useServices();
   const toast = useToast();
   const groupLocality = useLocality();
@@ -48,7 +48,7 @@ export function useRequestForm({ name, initial, draftId, editing }: FormStart, o
   const [toldOfChange, setToldOfChange] = useState(false);
 
   const localityOf = (groupId: string) => editing ?? groupLocality(groupId);
-  const { form, id, forget, startOver } = useClassForm({
+  const { form, id, handleSend, forget, startOver } = useClassForm({
     name,
     initial,
     rulesFor: ({ group_id, starts_at }) =>
@@ -57,7 +57,7 @@ export function useRequestForm({ name, initial, draftId, editing }: FormStart, o
         editing && starts_at === initial.starts_at ? undefined : clock.now(),
       ),
   });
-  const request_id = editing?.id ?? draftId ?? id;
+  const request_id = editing?.id ?? draft?.id ?? id;
 
   function showFaults(faults: Failure['fields'] = {}) {
     const names = FIELD_NAMES.filter((field) => faults[field]);
@@ -90,7 +90,7 @@ export function useRequestForm({ name, initial, draftId, editing }: FormStart, o
     if (!outcome.ok) toast(`The request was sent, but not kept in My classes. ${outcome.message}`);
   }
 
-  const publish = form.handleSubmit(async (fields) => {
+  const publish = handleSend(async (fields) => {
     const values = form.getValues();
     const { sos } = values;
     if (
@@ -101,10 +101,13 @@ export function useRequestForm({ name, initial, draftId, editing }: FormStart, o
     )
       return;
     if (sos) device.haptics.warning();
+    // A draft from before the studio's last change must not bring its old door code back.
+    const outdated = draft && draft.updated_at < (findStudio(saved.studios, fields.studio)?.updated_at ?? 0);
+    const typed = outdated && { address: null, door_code: null, ...onlyChanged(fields, initial, values) };
     const slot = weeklySlotOf(fields.starts_at, localityOf(fields.group_id).timezone);
     await remember(
       toSaved(
-        { ...fields, ...slot, weekly: isWeekly(values, saved) },
+        { ...fields, ...typed, ...slot, weekly: isWeekly(values, saved) },
         saved,
         () => device.newId(),
         clock.now(),
@@ -112,7 +115,7 @@ export function useRequestForm({ name, initial, draftId, editing }: FormStart, o
     );
   });
 
-  const saveChanges = form.handleSubmit(async (fields) => {
+  const saveChanges = handleSend(async (fields) => {
     const changes = onlyChanged(toWire(fields), initial, form.getValues());
     const revision = (toldOfChange ? latest : editing)?.revision ?? 0;
     if (!(await send(changing.run({ ...changes, request_id, revision }), 'Changes saved'))) return;

@@ -63,7 +63,7 @@ export function SavedClassScreen({ route, navigation }: ScreenProps<'SavedClass'
     weekly: taught?.weekly ?? true,
     sos: false,
   }));
-  const { form, forget, startOver, ...fresh } = useClassForm({
+  const { form, handleSend, forget, startOver, ...fresh } = useClassForm({
     name: `class/${taught?.id ?? 'new'}`,
     initial,
     rulesFor: ({ group_id }) => classFormInput({ ...localityOf(group_id), timezone: 'UTC' }),
@@ -76,7 +76,7 @@ export function SavedClassScreen({ route, navigation }: ScreenProps<'SavedClass'
     if (navigation.isFocused()) navigation.goBack();
   }
 
-  const save = form.handleSubmit(async (fields) => {
+  const save = handleSend(async (fields) => {
     const details = {
       ...fields,
       ...weeklySlotOf(fields.starts_at, 'UTC'),

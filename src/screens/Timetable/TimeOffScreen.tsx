@@ -6,7 +6,8 @@ import { monthOf } from '../../../domain/reports';
 import { countClasses } from '../../../domain/text';
 import { formatDate, studioTime, zoneName } from '../../../domain/time';
 import { isTimed } from '../../../domain/timetable/occurrences';
-import { AwayBanners } from '../../components/AwayBanners';
+import { AwayCard } from '../../components/AwayCard';
+import { dotted } from '../../components/ClassSummary';
 import { Card, CheckRow, type HelpTopic, List, Screen, useToast } from '../../components/common';
 import { listState } from '../../components/listState';
 import { MonthGrid } from '../../components/MonthGrid';
@@ -14,7 +15,14 @@ import { Remark } from '../../components/Remark';
 import { Submit } from '../../components/Submit';
 import { formatWallTime } from '../../components/WallClockPicker';
 import type { ScreenProps } from '../../routes';
-import { selectTimetableStatus, selectToday, useAppSelector, useReader, useRetry } from '../../store';
+import {
+  selectAway,
+  selectTimetableStatus,
+  selectToday,
+  useAppSelector,
+  useReader,
+  useRetry,
+} from '../../store';
 import { sectionsByDate } from './sectionsByDate';
 import { type TimeOffRow, useTimeOff } from './useTimeOff';
 
@@ -54,8 +62,8 @@ function ClassRow({
   return (
     <Card rows tone={troubled ? 'attention' : undefined}>
       <CheckRow
-        label={`${time} · ${taught.title}`}
-        detail={[`${taught.studio.name} · ${name}`, row.note].filter(Boolean).join('\n')}
+        label={dotted(time, taught.title)}
+        detail={[dotted(taught.studio.name, name), row.note].filter(Boolean).join('\n')}
         value={row.ticked}
         disabled={row.locked || busy}
         onChange={onChange}
@@ -68,6 +76,7 @@ export function TimeOffScreen({ navigation }: ScreenProps<'TimeOff'>) {
   const toast = useToast();
   const today = useAppSelector(selectToday);
   const status = useAppSelector(selectTimetableStatus);
+  const periods = useAppSelector(selectAway);
   const retry = useRetry();
   const [month, setMonth] = useState(monthOf({ date: today }));
   const [{ first, last }, setRange] = useState({ first: '', last: '' });
@@ -130,7 +139,9 @@ export function TimeOffScreen({ navigation }: ScreenProps<'TimeOff'>) {
         {...listState({ status, retry })}
         header={
           <>
-            <AwayBanners />
+            {periods.map((period) => (
+              <AwayCard key={period.from} period={period} />
+            ))}
             <MonthGrid
               month={month}
               onMonthChange={setMonth}

@@ -17,8 +17,10 @@ export const selectSaved = createSelector([selectSavedClasses, selectStudios], (
   studios: [...studios].sort((a, b) => a.name.localeCompare(b.name)),
 }));
 
-export const selectTimetableClash = (state: RootState, span: Span) =>
-  findTimetableClash(span, selectOwnClasses(state), selectPostedRequests(state));
+export const selectTimetableClash = createSelector(
+  [(_: RootState, span: Span) => span, selectOwnClasses, selectPostedRequests],
+  findTimetableClash,
+);
 
 export const selectAway = createListSelector([selectProfile, selectNow], (profile, now) =>
   comingAway(profile?.away ?? [], now),

@@ -1,15 +1,16 @@
 import { unique } from '../../domain/lists';
 import { formatDay } from '../../domain/time';
+import type { Away } from '../../domain/timetable/away';
 import { selectAway, useAppSelector, useReader } from '../store';
 import { ActionButton } from './ActionButton';
 import { Card, Column, Row, Text, Tile } from './common';
 
-/** The person's time off, present and planned, each with a way to end it. */
-export function AwayBanners() {
+/** A period of time off, present or planned, with a way to end it. */
+export function AwayCard({ period }: { period: Away }) {
   const periods = useAppSelector(selectAway);
   const { timezone } = useReader();
-  return periods.map((period) => (
-    <Card key={period.from}>
+  return (
+    <Card>
       <Row gap="md">
         <Tile icon="away" />
         <Column grow gap="none">
@@ -26,10 +27,10 @@ export function AwayBanners() {
           compact
           grow={false}
           action="saveProfile"
-          input={{ away: periods.filter((other) => other !== period) }}
+          input={{ away: periods.filter(({ from }) => from !== period.from) }}
           done="Time off ended. Your requests stay posted."
         />
       </Row>
     </Card>
-  ));
+  );
 }
