@@ -14,7 +14,6 @@ import {
   passes,
   profiles,
   requests,
-  tallies,
 } from '../data/collections';
 import { quotas } from '../data/quotas';
 import { deleteEach, list, readAll, transact, writeEach } from '../data/reading';
@@ -26,9 +25,9 @@ import { copyName } from './copies';
 import { findAccount } from './directory';
 import { reports } from './reports';
 
-/** The collections in which a document is one person's own, by `user_id`. */
+/** The collections in which a document is one person's own, by `user_id`, and no group's history. */
 export const personalCollections = (db: Firestore) =>
-  [passes, notifications, coverAcks, tallies, reports].map((kind) => kind(db).withConverter(null));
+  [passes, notifications, coverAcks, reports].map((kind) => kind(db).withConverter(null));
 
 async function leaveGroup(server: Server, groupId: string, userId: string) {
   const { db } = server;

@@ -1,5 +1,5 @@
 import type { Query } from 'firebase-admin/firestore';
-import { covers, handoffOf, invites, memberships, profiles, requests } from '../data/collections';
+import { covers, handoffOf, invites, memberships, profiles, requests, tallies } from '../data/collections';
 import { list, readAll } from '../data/reading';
 import type { Action } from '../server';
 import { personalCollections } from './erasure';
@@ -37,6 +37,7 @@ export const exportData: Action<'exportData'> = async ({ db }, { uid, email }) =
     invites: await list(invites(db).where('email', '==', email)),
     requests: readable.map((request) => ({ ...request, ...handoffs(handoffOf(db, request.id)) })),
     covers: await list(own(covers(db))),
+    tallies: await list(own(tallies(db))),
     ...Object.fromEntries(lists),
   };
   return { json: JSON.stringify(data, readably, 2) };

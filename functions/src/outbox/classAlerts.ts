@@ -3,6 +3,7 @@ import { type Alert, audienceOf, concerns } from '../../../domain/alerts/audienc
 import { notificationsOf, stillMatters } from '../../../domain/alerts/notifications';
 import { deliveryTime } from '../../../domain/alerts/preferences';
 import { chunks, groupBy, unique } from '../../../domain/lists';
+import { isLive } from '../../../domain/requests/change';
 import { membershipOf, memberships, notifications, passes } from '../data/collections';
 import { deleteEach, list, readEach } from '../data/reading';
 import { readPublished } from '../requests/loading';
@@ -38,8 +39,11 @@ async function address(db: Firestore, event: OutboxEvent, alerts: Alert[]) {
     (await Promise.all(passesOn(db, passable).map((query) => list(query)))).flat(),
     (pass) => pass.request_id,
   );
+  // Passes go when their request ends, so after that nobody can be known not to have passed.
+  const live = (await readPublished(db, db, passable)).filter(isLive).map(({ id }) => id);
+  const current = alerts.filter(({ to, request }) => to.eligible !== 'unpassed' || live.includes(request.id));
   const addressed = await Promise.all(
-    [...groupBy(alerts, ({ request }) => request.group_id)].map(async ([groupId, ofGroup]) => {
+    [...groupBy(current, ({ request }) => request.group_id)].map(async ([groupId, ofGroup]) => {
       const members = (await membersFor(db, groupId, ofGroup)).filter(
         ({ joined_at }) => joined_at <= event.at,
       );
