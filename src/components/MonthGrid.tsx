@@ -89,7 +89,7 @@ function Day({ date: data }: { date?: DateData }) {
       </View>
       <View style={styles.dots}>
         {mark?.tones.map((tone) => (
-          <View key={tone} style={[styles.dot, { backgroundColor: tones[tone].text }]} />
+          <View key={tone} style={[styles.dot, { backgroundColor: tones[tone].mark }]} />
         ))}
       </View>
     </Touch>

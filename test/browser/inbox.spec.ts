@@ -39,9 +39,8 @@ test('new alerts show as notifications, old ones are not replayed, and a tap ope
     .poll(() => phone.get('scheduled'))
     .toMatchObject([{ path: `after-cover/${request.id}`, at: request.starts_at + HOUR }]);
 
-  await phone.set({ tapped: path });
-  await page.goto('/');
-  await expect(button(page, 'Release')).toBeVisible();
+  const launchedByTap = await open(ben, { phone: { tapped: path } });
+  await expect(button(launchedByTap, 'Release')).toBeVisible();
 });
 
 test('the Inbox counts what is unread, loads older alerts on scroll, and marks them all read', async ({

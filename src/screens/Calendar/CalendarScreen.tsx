@@ -50,6 +50,7 @@ export function CalendarScreen() {
       action: { label: 'Open the Feed', onPress: () => navigation.navigate('Tabs', { screen: 'Feed' }) },
     },
   } as const;
+  const sync = syncing ? <Remark icon="calendarCheck" text="Calendar sync is on" /> : <CalendarSyncBanner />;
   const byMonth = view === 'month';
 
   return (
@@ -67,15 +68,16 @@ export function CalendarScreen() {
         header={
           <>
             <Segmented label="View" options={VIEWS} value={view} onChange={setView} />
-            {byMonth && month.grid}
-            <CalendarSyncBanner />
+            {byMonth ? month.grid : sync}
           </>
         }
         footer={
-          <>
-            {byMonth && month.freeDay}
-            {syncing && <Remark icon="calendarCheck" text="Calendar sync is on" />}
-          </>
+          byMonth && (
+            <>
+              {month.freeDay}
+              {sync}
+            </>
+          )
         }
       />
     </Screen>

@@ -54,7 +54,7 @@ export function useMonthView() {
       <>
         <MonthGrid month={month} onMonthChange={showMonth} first={date} marks={marks} onPick={setPicked} />
         <Legend
-          entries={Object.values(DOTS).map(({ label, tone }) => ({ label, color: tones[tone].text }))}
+          entries={Object.values(DOTS).map(({ label, tone }) => ({ label, color: tones[tone].mark }))}
         />
       </>
     ),

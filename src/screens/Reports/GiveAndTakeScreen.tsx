@@ -30,7 +30,7 @@ function Meter({ label, value, most, tone }: { label: string; value: number; mos
       </Text>
       <View style={[styles.track, { backgroundColor: colors.raised }]}>
         <View
-          style={[styles.fill, { width: `${(value / most) * 100}%`, backgroundColor: tones[tone].text }]}
+          style={[styles.fill, { width: `${(value / most) * 100}%`, backgroundColor: tones[tone].mark }]}
         />
       </View>
       <Text variant="label" style={styles.value}>

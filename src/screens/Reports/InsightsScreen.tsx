@@ -47,7 +47,7 @@ const HELP: HelpTopic[] = [
 function CoverageChart({ requests, period }: { requests: ClassRequest[]; period: Period }) {
   const { tones } = useTheme();
   // One is dark and one light, so that they differ without their hues.
-  const met = { label: 'Covered', color: tones.covered.text };
+  const met = { label: 'Covered', color: tones.covered.mark };
   const missed = { label: 'Not covered', color: tones.attention.border };
   const { unit, slices } = slicesOf(period);
   const bars = slices.map((slice) => {
