@@ -79,7 +79,7 @@ function Board({ title, group, admin }: ReportProps) {
     <Screen title={title} body="list" help={HELP}>
       <List
         {...listState(requests)}
-        sections={requests.status === 'loading' ? [] : [...troubled, ...days]}
+        sections={requests.status === 'ready' ? [...troubled, ...days] : []}
         keyOf={(request) => request.id}
         renderItem={(request) => <BoardCard request={request} />}
         header={

@@ -7,6 +7,7 @@ import { earnings } from '../../../domain/reports';
 import { plural } from '../../../domain/text';
 import { Button, Card, Chips, Row, Text } from '../../components/common';
 import { selectGroups, useAppSelector, useMonthlyTotals } from '../../store';
+import { useTheme } from '../../theme';
 import { type Bar, BarChart } from './BarChart';
 import { formatRoughly } from './figures';
 
@@ -19,13 +20,13 @@ function monthsAround(month: string, latest: string) {
   return Array.from({ length: MONTHS_SHOWN }, (_, index) => shiftMonth(first, index));
 }
 
-function barOf(month: string, value: number, currency: string | null): Bar {
+function barOf(month: string, value: number, currency: string | null, color: string): Bar {
   return {
     key: month,
     label: formatMonth(month, 'MMM'),
     caption: formatRoughly(currency ? Number(plainAmount(value, currency)) : value),
     description: `${formatMonth(month)}: ${currency ? formatMoney(value, currency) : plural(value, 'cover')}`,
-    parts: [{ tone: 'accent', value }],
+    parts: [{ color, value }],
   };
 }
 
@@ -38,6 +39,7 @@ interface Props {
 }
 
 export function MonthlyChart({ month, latest, onSelect, covers }: Props) {
+  const { colors } = useTheme();
   const groups = useAppSelector(selectGroups);
   const [currency, setCurrency] = useState<string | null>(null);
   const months = monthsAround(month, latest);
@@ -49,7 +51,7 @@ export function MonthlyChart({ month, latest, onSelect, covers }: Props) {
     ? (earned.find((total) => total.currency === currency)?.pay_minor ?? 0)
     : covers?.length;
   const bars = months.map((each, index) =>
-    barOf(each, (covers && each === month ? live : totals?.[index]) ?? 0, currency),
+    barOf(each, (covers && each === month ? live : totals?.[index]) ?? 0, currency, colors.accent),
   );
 
   return (

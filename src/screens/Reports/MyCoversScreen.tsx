@@ -54,9 +54,9 @@ export function MyCoversScreen() {
     csv: () => invoiceCsv(covers, own.paidIds),
   });
 
-  const header = (
+  const state = listState(own);
+  const overview = (
     <>
-      <Stepper month={month} onChange={setMonth} atLast={month >= latest} />
       <SummaryCard
         title={chosen?.[0].studio ?? `Taught in ${formatMonth(month, 'MMMM')}`}
         figures={[
@@ -87,8 +87,13 @@ export function MyCoversScreen() {
   return (
     <Screen title="My covers" body="list" help={HELP} {...footer}>
       <List
-        {...listState(own)}
-        header={header}
+        {...state}
+        header={
+          <>
+            <Stepper month={month} onChange={setMonth} atLast={month >= latest} />
+            {!state.error && overview}
+          </>
+        }
         sections={[
           {
             key: 'studios',

@@ -37,7 +37,7 @@ export function StudioCovers({ covers, paidIds }: Props) {
     <Card rows testID="studio-covers">
       <Column gap="none" style={{ paddingVertical: space.md }}>
         <Row wrap spread gap="none">
-          <Text variant="heading" headingLevel={3}>
+          <Text variant="heading" headingLevel={3} numberOfLines={2}>
             {studio}
           </Text>
           <Text variant="strong">{formatEarnings(covers)}</Text>
