@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { canSee, isEligible, passStands } from '../eligibility';
+import { qualifiesFor } from '../formats';
 import { unique } from '../lists';
 import type { Membership } from '../model/groups';
 import { classLineSchema, NOTIFICATION_KINDS, type NotificationKind } from '../model/notifications';
@@ -24,6 +25,8 @@ export const alertSchema = z.object({
     poster: z.boolean().optional(),
     admins: z.enum(['all', 'watching']).optional(),
     eligible: z.enum(['all', 'unpassed']).optional(),
+    /** Leaves out those who are also eligible for this format. */
+    except_format: z.string().optional(),
     only: z.array(z.string()).optional(),
     except: z.array(z.string().nullable()).optional(),
   }),
@@ -60,6 +63,7 @@ export function audienceOf(
     (to.eligible && isEligible(member, request) && !passed.has(member.user_id));
   const userIds = members
     .filter((member) => canSee(member, request) && isMeant(member))
+    .filter((member) => !to.except_format || !qualifiesFor(member.qualified_formats, to.except_format))
     .map((member) => member.user_id)
     .filter((id) => (to.only?.includes(id) ?? true) && !to.except?.includes(id));
   return unique(to.substitute ? [to.substitute, ...userIds] : userIds).filter((id) => id !== actor_id);

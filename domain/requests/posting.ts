@@ -102,6 +102,9 @@ export function edit(
       alerts.push(callOut(after, { except: before.alerted_early }));
     }
   }
+  // During a head start they are told when it ends, with everyone else.
+  if (differs('format') && before.phase === 'all')
+    alerts.push(callOut(after, { except_format: before.format }));
   if (before.claimed_by) {
     if (differs('studio') || TERMS.some((name) => changed.includes(name)))
       after = { ...after, flags: unique<Flag>([...after.flags, 'changed']) };
