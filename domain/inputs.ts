@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { tidyFormats } from './formats';
 import { LIMITS } from './limits';
-import { oneLine } from './text';
+import { oneLine, wholeCharacters } from './text';
 import { isTimeZone } from './time';
 
 // Each input's rules, declared once for the forms and the server.
@@ -21,6 +21,7 @@ export const lineInput = (label: string, max: number = LIMITS.text) =>
 export const paragraphInput = (label: string) =>
   z
     .string(`${label} must be text.`)
+    .overwrite(wholeCharacters)
     .trim()
     .min(1, `${label} is required.`)
     .max(LIMITS.text, tooLong(label, LIMITS.text));

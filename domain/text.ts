@@ -1,6 +1,9 @@
 export const FORMER_MEMBER = 'Former member';
 
-export const oneLine = (text: string) => text.normalize('NFC').replace(/\s+/g, ' ').trim();
+/** Drops half an emoji, as cutting a text short can leave. Firestore cannot store one. */
+export const wholeCharacters = (text: string) => text.replace(/[\uD800-\uDFFF]/gu, '');
+
+export const oneLine = (text: string) => wholeCharacters(text).normalize('NFC').replace(/\s+/g, ' ').trim();
 
 /** What two spellings share when they differ only in case or spacing. */
 export const matchKey = (text: string) => text.normalize('NFKC').replace(/\s+/g, '').toLowerCase();
