@@ -47,7 +47,7 @@ export const publishRequests: Action<'publishRequests'> = (server, { uid }, { cl
         const retyped =
           handoff &&
           existing.revision === 0 &&
-          changedFields({ ...existing, ...handoff }, posting).length > 0;
+          (changedFields({ ...existing, ...handoff }, posting).length > 0 || (posting.sos && !existing.sos));
         return retyped ? refuse('already_published', { request_id }) : null;
       }
       const change = publish(posting, fetched(refs.group) ?? refuse('not_member'), poster, now);
