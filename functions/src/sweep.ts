@@ -50,6 +50,16 @@ const advancePage = (server: Server, ids: string[]) =>
 /** What fails stays due, for the next sweep. */
 const carryOn = (error: unknown) => logger.error('Part of the sweep failed', error);
 
+/** Halves a page that fails, so that one request which cannot be written holds up no other. */
+async function advanceAllThatCan(server: Server, ids: string[]): Promise<void> {
+  try {
+    await advancePage(server, ids);
+  } catch (error) {
+    if (ids.length === 1) return carryOn(error);
+    for (const half of chunks(ids, Math.ceil(ids.length / 2))) await advanceAllThatCan(server, half);
+  }
+}
+
 /** Does all that time has made due. It is safe to run late, twice, or twice at once. */
 export async function sweep(server: Server) {
   const { db } = server;
@@ -57,7 +67,7 @@ export async function sweep(server: Server) {
   for await (const due of dueBy(now, requests(db).select('due_at', 'poster_id'))) {
     const byPoster = [...groupBy(due, (request) => String(request.get('poster_id'))).values()];
     for (const ids of paginate(byPoster.map((posted) => posted.map(({ id }) => id))))
-      await advancePage(server, ids).catch(carryOn);
+      await advanceAllThatCan(server, ids);
   }
   for await (const due of dueBy(now, events(db).select('due_at')))
     for (const some of chunks(due, EVENTS_AT_ONCE))

@@ -3,9 +3,10 @@ import { type Alert, audienceOf, concerns } from '../../../domain/alerts/audienc
 import { notificationsOf, stillMatters } from '../../../domain/alerts/notifications';
 import { deliveryTime } from '../../../domain/alerts/preferences';
 import { chunks, groupBy, unique } from '../../../domain/lists';
+import type { Notification } from '../../../domain/model/notifications';
 import { isLive } from '../../../domain/requests/change';
 import { membershipOf, memberships, notifications, passes } from '../data/collections';
-import { deleteEach, list, readEach } from '../data/reading';
+import { deleteEach, list, readAll, readEach } from '../data/reading';
 import { readPublished } from '../requests/loading';
 import type { Server } from '../server';
 import type { Delivery } from './delivery';
@@ -71,17 +72,27 @@ async function writeItems(server: Server, event: OutboxEvent, alerts: Alert[]) {
   return { items, people };
 }
 
-async function readItems(server: Server, ids: string[]) {
-  const items = await readEach(
-    server.db,
-    ids.map((id) => notifications(server.db).doc(id)),
+/** The items still to deliver. Of those who have left the group since, only a substitute keeps theirs. */
+async function readItems(server: Server, ids: string[], alerts: Alert[]) {
+  const { db } = server;
+  const waiting = await readEach(
+    db,
+    ids.map((id) => notifications(db).doc(id)),
   );
-  return {
-    items,
-    people: await profilesById(
+  const membershipsOf = ({ group_ids, user_id }: Notification) =>
+    group_ids.map((id) => membershipOf(db, id, user_id).withConverter(null));
+  const [fetched, people] = await Promise.all([
+    readAll(db, waiting.flatMap(membershipsOf)),
+    profilesById(
       server,
-      items.map((item) => item.user_id),
+      waiting.map((item) => item.user_id),
     ),
+  ]);
+  const isForSubstitute = (item: Notification) =>
+    alerts.some(({ kind, to }) => kind === item.kind && to.substitute === item.user_id);
+  return {
+    items: waiting.filter((item) => membershipsOf(item).some(fetched) || isForSubstitute(item)),
+    people,
   };
 }
 
@@ -94,7 +105,7 @@ export async function announceClasses(
 ): Promise<Delivery[]> {
   const { db } = server;
   const { items, people } = await (event.pending
-    ? readItems(server, event.pending)
+    ? readItems(server, event.pending, alerts)
     : writeItems(server, event, alerts));
   if (!event.pending) await Promise.all(passesOn(db, finished).map(deleteEach));
 

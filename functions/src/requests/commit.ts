@@ -4,7 +4,7 @@ import { pairId } from '../../../domain/model/people';
 import { type Change, coverAfter, isLive, tallyStep } from '../../../domain/requests/change';
 import { nextDue } from '../../../domain/requests/clock';
 import { contactOf, coverAcks, covers, handoffOf, historyOf, requests, tallies } from '../data/collections';
-import { enqueue } from '../outbox/events';
+import { enqueueAlerts } from '../outbox/events';
 
 function writeRequest(db: Firestore, tx: Transaction, { before, after, handoff, deed }: Change, now: number) {
   tx.set(requests(db).doc(after.id), { ...after, due_at: nextDue(after), updated_at: now });
@@ -67,5 +67,5 @@ export function commit(db: Firestore, tx: Transaction, changes: Change[], now: n
   const finished = changes
     .filter(({ before, after }) => before && isLive(before) && !isLive(after))
     .map(({ after }) => after.id);
-  if (alerts.length + finished.length > 0) enqueue(db, tx, { type: 'alerts', alerts, finished }, now);
+  if (alerts.length + finished.length > 0) enqueueAlerts(db, tx, alerts, finished, now);
 }
