@@ -17,15 +17,14 @@ interface Program {
   env?: Record<string, string>;
 }
 
-function launch({ command: [file, ...args], cwd, log, env }: Program) {
+function launch({ command: [file, ...args], cwd, log, env }: Program, { detached = false } = {}) {
   mkdirSync(path.dirname(log), { recursive: true });
   const output = openSync(log, 'w');
-  // Detached, so that Ctrl-C reaches the launcher alone, which saves the data before it stops anything.
   const child = spawn(file, args, {
     cwd,
     env: { ...process.env, ...env },
     stdio: ['ignore', output, output],
-    detached: true,
+    detached,
   });
   closeSync(output);
   const exited = once(child, 'exit').then(() => child.exitCode);
@@ -46,7 +45,8 @@ export async function runProgram(program: Program): Promise<void> {
 
 /** Starts a server and waits until its log says that it is ready. If it exits unasked, so does the launcher. */
 export async function startProgram(program: Program, ready: RegExp) {
-  const { child, exited, stop } = launch(program);
+  // Detached, so that Ctrl-C reaches the launcher alone, which saves the data before it stops anything.
+  const { child, exited, stop } = launch(program, { detached: true });
   exited.then(() => child.killed || abort(failure(program, 'stopped')), abort);
   const deadline = Date.now() + START_TIMEOUT_MS;
   while (!ready.test(readFileSync(program.log, 'utf8'))) {
