@@ -18,7 +18,7 @@ export function AwayCard({ period }: { period: Away }) {
             Away {unique([period.from, period.until - 1].map((at) => formatDay(at, timezone))).join(' to ')}
           </Text>
           <Text variant="small" muted>
-            No new-request alerts then
+            No new-request alerts
           </Text>
         </Column>
         <ActionButton

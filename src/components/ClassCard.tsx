@@ -35,7 +35,7 @@ export const ClassCard = memo(function ClassCard({ item, hideDay, children, foot
       {posted && <ClassTime span={posted} hideDay={hideDay} />}
       <Row align="flex-start">
         <Column grow>
-          <Remark icon={posted ? 'person' : 'lock'} text={describePeople(item, uid)} />
+          <Remark icon={posted ? 'person' : 'lock'} text={describePeople(item, uid)} numberOfLines={2} />
         </Column>
         {posted?.pay_minor != null && (
           <Text variant="label">{formatMoney(posted.pay_minor, posted.currency)}</Text>

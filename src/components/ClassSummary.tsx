@@ -4,6 +4,8 @@ import { useReader } from '../store';
 import { formatColor, space, type Tone } from '../theme';
 import { Badge, Dot, type IconName, Row, Text } from './common';
 
+const LONGEST_HEADLINE = 80;
+
 export interface ClassBadge {
   label: string;
   tone?: Tone;
@@ -31,7 +33,10 @@ export function ClassSummary({ format, title, studio, badge, large }: Props) {
         {badge && <Badge {...badge} />}
       </Row>
       <View style={large ? styles.stacked : styles.inline}>
-        <Text variant={large ? 'title' : 'heading'} numberOfLines={large ? undefined : 2}>
+        <Text
+          variant={large && (title ?? '').length <= LONGEST_HEADLINE ? 'title' : 'heading'}
+          numberOfLines={large ? undefined : 2}
+        >
           {title ?? 'Untitled class'}
         </Text>
         {studio ? (

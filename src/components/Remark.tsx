@@ -7,9 +7,10 @@ interface Props {
   /** With no text nothing shows. */
   text: string | null | undefined;
   tone?: Tone;
+  numberOfLines?: number;
 }
 
-export function Remark({ icon, text, tone = 'neutral' }: Props) {
+export function Remark({ icon, text, tone = 'neutral', numberOfLines }: Props) {
   const { tones } = useTheme();
   if (!text) return null;
   return (
@@ -17,7 +18,7 @@ export function Remark({ icon, text, tone = 'neutral' }: Props) {
       <View style={styles.icon}>
         <Icon name={icon} size={16} color={tones[tone].text} />
       </View>
-      <Text variant="small" tone={tone} grow>
+      <Text variant="small" tone={tone} grow numberOfLines={numberOfLines}>
         {text}
       </Text>
     </Row>

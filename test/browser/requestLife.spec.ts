@@ -70,6 +70,12 @@ test('cancelling tells the substitute, and the class can be posted again', async
   await expect(screenOf(substitute)).not.toContainText('0042#');
   await expect.poll(() => alertKindsOf(ben)).toContain('cancelled');
 
+  await tap(poster, 'Back');
+  await tap(poster, 'My classes');
+  await checkScreen(poster, 'my-classes-empty');
+  await poster.getByRole('radio', { name: 'Past' }).click();
+  await openCard(poster, 'Cancelled');
+  await checkScreen(poster, 'request-cancelled');
   await tap(poster, 'Post again');
   await expect(field(poster, 'Door code')).toHaveValue('0042#');
   await tap(poster, 'Publish');

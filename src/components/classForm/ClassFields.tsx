@@ -9,11 +9,10 @@ import { space } from '../../theme';
 import { Card, ChipsField, SectionHeading, Text, TextField } from '../common';
 import { FormatField } from '../FormatFields';
 import { Remark } from '../Remark';
-import { StudioField } from './StudioField';
+import { DoorCodeField, StudioField } from './studioFields';
 import type { ClassForm } from './useClassForm';
 
 const LEVEL_OPTIONS = LEVELS.map((value) => ({ value, label: LEVEL_LABELS[value] }));
-const EVERYONE = 'Everyone in the group sees this.';
 
 function Section({ title, secret, children }: { title: string; secret?: boolean; children: ReactNode }) {
   return (
@@ -27,7 +26,7 @@ function Section({ title, secret, children }: { title: string; secret?: boolean;
             text="Only you, your substitute and the group’s admins see this."
           />
         ) : (
-          <Remark icon="groups" text={EVERYONE} />
+          <Remark icon="groups" text="Everyone in the group sees this." />
         )}
         {children}
       </Card>
@@ -73,13 +72,7 @@ export function ClassFields({ form, when, currency, groupFixed, formatFixed }: P
         />
       </Section>
       <Section title="Private handoff" secret>
-        <TextField
-          {...field('door_code')}
-          placeholder="Optional"
-          autoCapitalize="none"
-          autoComplete="off"
-          autoCorrect={false}
-        />
+        <DoorCodeField form={form} />
         <TextField
           {...field('regulars_notes')}
           placeholder="Injuries, pregnancies, who needs options"

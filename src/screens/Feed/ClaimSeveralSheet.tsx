@@ -13,6 +13,7 @@ import { Card, CheckRow, Sheet, useConfirm, useToast } from '../../components/co
 import { Submit } from '../../components/Submit';
 import { useServices } from '../../services';
 import {
+  type Failure,
   selectCovers,
   selectOwnClasses,
   selectPostedRequests,
@@ -40,31 +41,34 @@ export function ClaimSeveralSheet({ requests, onClose }: Props) {
   const ownClasses = useAppSelector(selectOwnClasses);
   const posted = useAppSelector(selectPostedRequests);
   const [ticks, setTicks] = useState<Record<string, boolean>>({});
-  const [refusals, setRefusals] = useState<Record<string, string>>({});
+  const [refusals, setRefusals] = useState<Record<string, Failure>>({});
 
   const rows = requests.map((request) => {
     const held = covers.some((cover) => cover.request_id === request.id);
-    const bar = held ? 'Yours' : findOverlap(request, covers) && REFUSALS.overlap;
+    const failure = refusals[request.id];
+    const final =
+      failure && failure.reason in REFUSALS && failure.reason !== 'busy' ? failure.message : undefined;
+    const bar = held ? 'Yours' : (final ?? (findOverlap(request, covers) && REFUSALS.overlap));
     const clash = findTimetableClash(request, ownClasses, posted);
-    const note = bar ?? refusals[request.id] ?? (clash && describeClash(clash));
-    return { request, note, barred: Boolean(bar), ticked: !bar && (ticks[request.id] ?? !clash) };
+    const note = bar ?? failure?.message ?? (clash && describeClash(clash));
+    return { request, note, held, barred: Boolean(bar), ticked: !bar && (ticks[request.id] ?? !clash) };
   });
   const wanted = rows.filter(({ ticked }) => ticked).map(({ request }) => request);
 
   const claimAll = useTask(async () => {
     if (wanted.some((request) => isFinalClaim(request, now)) && !(await confirm(FINAL_CLAIM))) return;
-    const refused: Record<string, string> = {};
+    const refused: Record<string, Failure> = {};
     for (const { id, revision } of wanted) {
       const outcome = await claim.run({ request_id: id, revision });
-      if (!outcome.ok) refused[id] = outcome.message;
+      if (!outcome.ok) refused[id] = outcome;
     }
-    setRefusals(refused);
+    setRefusals({ ...refusals, ...refused });
     if (Object.keys(refused).length > 0) return;
     haptics.success();
     onClose();
     toast(`You claimed ${countClasses(wanted.length)}`);
   });
-  const missed = Object.keys(refusals).length;
+  const missed = rows.filter(({ request, held }) => !held && refusals[request.id]).length;
 
   return (
     <Sheet
@@ -84,13 +88,13 @@ export function ClaimSeveralSheet({ requests, onClose }: Props) {
       }
     >
       <Card rows>
-        {rows.map(({ request, note, barred, ticked }) => (
+        {rows.map(({ request, note, held, barred, ticked }) => (
           <CheckRow
             key={request.id}
             label={formatStart(request, reader)}
             detail={[describeOffer(request), note].filter(Boolean).join('\n')}
             tone={note ? 'attention' : undefined}
-            value={ticked}
+            value={ticked || held}
             disabled={barred || claimAll.pending}
             onChange={(value) => setTicks({ ...ticks, [request.id]: value })}
           />

@@ -12,24 +12,22 @@ import { ContactCard } from './ContactCard';
 import { GoneState } from './GoneState';
 import { whyNoHandoff } from './situation';
 
-/** The longest code that fits a small phone at each size. Anything longer is a sentence. */
-const HUGE_CODE = 7;
-const LARGE_CODE = 20;
+/** As large as a small phone can show it. A "code" can also be a paragraph of directions. */
+function sizeFor({ length }: string) {
+  if (length <= 7) return { variant: 'figure', center: true, style: styles.huge } as const;
+  if (length <= 80) return { variant: length <= 20 ? 'figure' : 'title', center: true } as const;
+  return { variant: 'strong', center: false } as const;
+}
 
 function DoorCode({ code }: { code: string }) {
-  const { length } = code;
+  const size = sizeFor(code);
   return (
     <Card tone="accent">
-      <Column gap="none" style={styles.plate}>
-        <Text variant="label" tone="accent" center>
+      <Column gap="xs" style={styles.plate}>
+        <Text variant="label" tone="accent" center={size.center}>
           Door code
         </Text>
-        <Text
-          selectable
-          center
-          variant={length > LARGE_CODE ? 'title' : 'figure'}
-          style={length <= HUGE_CODE && styles.huge}
-        >
+        <Text selectable {...size}>
           {code}
         </Text>
       </Column>
@@ -85,6 +83,6 @@ export function DoorScreen({ route, navigation }: ScreenProps<'Door'>) {
 }
 
 const styles = StyleSheet.create({
-  plate: { paddingVertical: space.md },
+  plate: { paddingVertical: space.sm },
   huge: { fontSize: 52, lineHeight: 68, letterSpacing: 2 },
 });

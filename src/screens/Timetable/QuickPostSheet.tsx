@@ -60,7 +60,6 @@ export function QuickPostSheet({ chosen, onClose, onPosted }: Props) {
   }
 
   const postButton = (sos: boolean) => ({
-    grow: true,
     busy: publish.pending && asSos === sos,
     disabled: publish.offline || !isTimed(occurrence) || (publish.pending && asSos !== sos),
     onPress: () => post(sos),
@@ -79,7 +78,7 @@ export function QuickPostSheet({ chosen, onClose, onPosted }: Props) {
         <Reach groupId={taught.group_id} format={taught.format} />
         <Row>
           <Button kind="danger" icon="sos" label="Post as SOS" {...postButton(true)} />
-          <Button kind="main" label="Post" {...postButton(false)} />
+          <Button grow kind="main" label="Post" {...postButton(false)} />
         </Row>
       </>
     );

@@ -4,6 +4,7 @@ import { FIELD_LABELS, requestFieldsInput } from '../../../domain/requests/field
 import { countClasses } from '../../../domain/text';
 import { findStudio } from '../../../domain/timetable/saving';
 import { DeleteButton } from '../../components/ActionButton';
+import { DOOR_CODE_INPUT } from '../../components/classForm/studioFields';
 import { useSaveClass } from '../../components/classForm/useSaveClass';
 import { Card, Screen, TextField, useLeaveGuard } from '../../components/common';
 import { Remark } from '../../components/Remark';
@@ -56,11 +57,8 @@ export function StudioScreen({ route }: ScreenProps<'Studio'>) {
         <TextField
           control={control}
           name="door_code"
-          label={FIELD_LABELS.door_code}
           hint="It goes with each request you post here, for your substitute and the group’s admins."
-          autoCapitalize="none"
-          autoComplete="off"
-          autoCorrect={false}
+          {...DOOR_CODE_INPUT}
         />
       </Card>
       {taughtHere > 0 ? (

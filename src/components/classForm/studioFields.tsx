@@ -43,3 +43,22 @@ export function StudioField({ form }: { form: ClassForm }) {
     </Column>
   );
 }
+
+/** A keyboard must neither correct a door code nor learn it. */
+export const DOOR_CODE_INPUT = {
+  label: FIELD_LABELS.door_code,
+  autoCapitalize: 'none',
+  autoComplete: 'off',
+  autoCorrect: false,
+} as const;
+
+/** It says when it differs from the studio's, as an old draft's may. */
+export function DoorCodeField({ form: { control } }: { form: ClassForm }) {
+  const [name, code] = useWatch({ control, name: ['studio', 'door_code'] });
+  const studio = findStudio(useAppSelector(selectSaved).studios, name);
+  const differs = studio?.door_code && studio.door_code !== code.trim();
+  const hint = differs ? `${studio.name} is saved with ${studio.door_code}` : undefined;
+  return (
+    <TextField control={control} name="door_code" placeholder="Optional" hint={hint} {...DOOR_CODE_INPUT} />
+  );
+}
