@@ -7,7 +7,7 @@ import { stripVTControlCharacters } from 'node:util';
 import { abort, onStop } from './lifetime';
 import { LaunchError } from './preflight';
 
-const START_TIMEOUT_MS = 240_000;
+const START_TIMEOUT_MS = 900_000;
 
 interface Program {
   name: string;
