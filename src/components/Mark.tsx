@@ -9,7 +9,7 @@ export function Mark({ size }: { size: number }) {
   return (
     <View aria-hidden style={{ width: size, height: size }}>
       <AccentFill />
-      <Svg viewBox="-16 -16 128 128" style={StyleSheet.absoluteFill}>
+      <Svg width={size} height={size} viewBox="-16 -16 128 128" style={StyleSheet.absoluteFill}>
         <G fill="none" stroke={ink} strokeWidth={15} strokeLinecap="round">
           <Path d="M28 20v38a20 20 0 0 0 20 20" strokeOpacity={0.6} />
           <Path d="M68 42v16a20 20 0 0 1-20 20" />

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { Card, Column, Icon, Row, Text, Tile, type IconName } from './common';
 
+const LONGEST_TITLE = 32;
+
 interface NameCardProps {
   name: string;
   detail: string;
@@ -22,7 +24,10 @@ export function NameCard({ name, detail, icon, large, children, footer, onPress 
           <Tile name={name} icon={icon} size={large ? 48 : 40} />
           <Column grow gap="xs">
             <Column gap="none">
-              <Text variant={large ? 'title' : 'strong'} headingLevel={large ? 2 : undefined}>
+              <Text
+                variant={large && name.length <= LONGEST_TITLE ? 'title' : 'strong'}
+                headingLevel={large ? 2 : undefined}
+              >
                 {name}
               </Text>
               <Text variant="small" muted numberOfLines={onPress && 2}>

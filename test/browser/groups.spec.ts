@@ -141,7 +141,8 @@ test('sheets and dialogs take focus, keep it, and give it back', async ({ cast, 
   await expect(button(sheet, 'Close')).toBeFocused();
   await expect(field(page, 'Group name')).toHaveValue('Half typed');
 
-  await page.keyboard.press('Escape');
+  // A tap outside the sheet.
+  await page.mouse.click(100, 100);
   await answer(page, 'Discard');
   await expect(button(page, 'Create group')).toBeFocused();
 });

@@ -32,11 +32,6 @@ export function Overlay({ label, placement, onClose, children, above }: Props) {
       aria-label={label}
       onRequestClose={onClose}
     >
-      <View
-        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
-      />
       <KeyboardAvoidingView
         behavior="padding"
         style={[
@@ -44,6 +39,11 @@ export function Overlay({ label, placement, onClose, children, above }: Props) {
           { paddingTop: insets.top + space.xl, justifyContent: atBottom ? 'flex-end' : 'center' },
         ]}
       >
+        <View
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
         <Animated.View
           onAccessibilityEscape={onClose}
           style={[styles.panel, shape, { backgroundColor: colors.surface }, rise]}
@@ -57,7 +57,7 @@ export function Overlay({ label, placement, onClose, children, above }: Props) {
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+  stage: { flex: 1, alignItems: 'center' },
   panel: { flexShrink: 1, boxShadow: floatingShadow },
   sheet: { width: '100%', maxWidth: 480, borderTopLeftRadius: radius, borderTopRightRadius: radius },
   dialog: { width: '88%', maxWidth: 360, borderRadius: radius },

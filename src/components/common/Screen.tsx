@@ -1,5 +1,5 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useState, type ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -30,7 +30,7 @@ interface Props extends HeaderProps {
 export function Screen({ body = 'scroll', children, footer, reason, error, add, ...header }: Props) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const isTab = useNavigation().getState()?.type === 'tab';
   const [footerHeight, setFooterHeight] = useState(0);
 
   const floor = isTab ? tabBarOffset(insets.bottom) + TAB_BAR_HEIGHT : insets.bottom;

@@ -22,7 +22,7 @@ export function Sheet({ title, visible = true, onClose, children, footer }: Prop
   const focused = useIsFocused();
   if (!visible || !focused) return null;
   return (
-    <Overlay label={title} placement="bottom" onClose={onClose} above={<FeedbackOutlet />}>
+    <Overlay label={title} placement="bottom" onClose={onClose} above={<FeedbackOutlet overSheet />}>
       <Row style={styles.header}>
         <Text variant="title" headingLevel={2} grow>
           {title}

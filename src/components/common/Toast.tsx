@@ -16,9 +16,16 @@ export interface Notice {
 /** Long enough to read it, and then to reach its action. */
 const shownFor = ({ message, action }: Notice) => 3000 + 50 * message.length + (action ? 4000 : 0);
 
-export function Toast({ notice, onDone }: { notice: Notice | undefined; onDone: () => void }) {
+interface Props {
+  notice: Notice | undefined;
+  atTop?: boolean;
+  onDone: () => void;
+}
+
+export function Toast({ notice, atTop, onDone }: Props) {
   const { colors } = useTheme();
-  const bottom = tabBarOffset(useSafeAreaInsets().bottom) + TAB_BAR_HEIGHT + ADD_BUTTON_SIZE + space.xl;
+  const insets = useSafeAreaInsets();
+  const bottom = tabBarOffset(insets.bottom) + TAB_BAR_HEIGHT + ADD_BUTTON_SIZE + space.xl;
   const ink = { color: colors.background };
   useAnnouncement(notice?.message);
   useEffect(() => {
@@ -32,7 +39,7 @@ export function Toast({ notice, onDone }: { notice: Notice | undefined; onDone: 
     notice?.action?.onPress();
   };
   return (
-    <View role="status" style={[styles.slot, { bottom }]}>
+    <View role="status" style={[styles.slot, atTop ? { top: insets.top + space.sm } : { bottom }]}>
       {notice && (
         <Row style={[styles.toast, { backgroundColor: colors.text }]}>
           <View style={styles.message}>

@@ -66,7 +66,7 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
 }
 
 /** Only the newest outlet draws. An open sheet has its own, since iOS shows nothing else above a modal. */
-export function FeedbackOutlet() {
+export function FeedbackOutlet({ overSheet }: { overSheet?: boolean }) {
   const id = useId();
   const { addOutlet, clearToast } = useControls();
   const { notice, asking, outlet } = useContext(ShowingContext);
@@ -74,7 +74,7 @@ export function FeedbackOutlet() {
   if (outlet !== id) return null;
   return (
     <>
-      <Toast notice={notice} onDone={clearToast} />
+      <Toast notice={notice} atTop={overSheet} onDone={clearToast} />
       {asking && <ConfirmDialog {...asking} />}
     </>
   );

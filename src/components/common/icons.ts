@@ -45,7 +45,6 @@ import { MegaphoneIcon } from 'phosphor-react-native/src/icons/Megaphone';
 import { MoneyIcon } from 'phosphor-react-native/src/icons/Money';
 import { MusicNotesIcon } from 'phosphor-react-native/src/icons/MusicNotes';
 import { NotePencilIcon } from 'phosphor-react-native/src/icons/NotePencil';
-import { PaletteIcon } from 'phosphor-react-native/src/icons/Palette';
 import { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTilt';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
@@ -73,7 +72,6 @@ export const icons = {
   add: PlusIcon,
   alert: BellIcon,
   alertOff: BellSlashIcon,
-  appearance: PaletteIcon,
   away: AirplaneTiltIcon,
   back: ArrowLeftIcon,
   block: ProhibitIcon,
