@@ -41,9 +41,10 @@ test('events follow edits, cancellations and releases, also those made while the
   open,
 }) => {
   const { ana, ben, cover } = await studio(cast);
-  const [moved, cancelled, released, reopened] = await Promise.all(
-    ['Flow', 'Yin', 'Hatha', 'Power'].map(cover),
-  );
+  const moved = await cover('Flow');
+  const cancelled = await cover('Yin');
+  const released = await cover('Hatha');
+  const reopened = await cover('Power');
   const page = await open(ben, { phone: GRANTED });
   await events(page).toHaveLength(4);
   const { eventId } = (await phoneOf(page).get('events')).find((event) => event.requestId === moved.id);

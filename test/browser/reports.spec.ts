@@ -23,16 +23,16 @@ async function workedExample() {
   const post = (date, title, pay_minor, { time = '09:00', poster = ana, at = group, ...fields } = {}) =>
     cast.post(poster, at, { title, pay_minor, starts_at: instantOf(date, time, ZONE), ...fields });
 
-  const [released, cancelled, noShow, , ...taught] = await Promise.all([
-    post(`${MONTH}-10`, 'Hatha', 4000),
-    post(`${MONTH}-11`, 'Cancelled', 9900),
-    post(`${MONTH}-12`, 'No-show', 9900),
-    post(`${MONTH}-20`, 'Untaken', 9900),
-    post(`${MONTH}-03`, '=1+1', 4550, { studio: 'Café Flow' }),
-    post(LAST_DAY, 'Late Yin', 5000, { time: '22:30' }),
-    post(`${MONTH}-15`, 'Barre', 3000, { studio: 'Le Marais', poster: cal, at: paris }),
-    post(`${shiftMonth(MONTH, -1)}-15`, 'Earlier', 6000),
-  ]);
+  const [released, cancelled, noShow, , ...taught] = [
+    await post(`${MONTH}-10`, 'Hatha', 4000),
+    await post(`${MONTH}-11`, 'Cancelled', 9900),
+    await post(`${MONTH}-12`, 'No-show', 9900),
+    await post(`${MONTH}-20`, 'Untaken', 9900),
+    await post(`${MONTH}-03`, '=1+1', 4550, { studio: 'Café Flow' }),
+    await post(LAST_DAY, 'Late Yin', 5000, { time: '22:30' }),
+    await post(`${MONTH}-15`, 'Barre', 3000, { studio: 'Le Marais', poster: cal, at: paris }),
+    await post(`${shiftMonth(MONTH, -1)}-15`, 'Earlier', 6000),
+  ];
   now += 20 * 60_000;
   for (const request of [released, cancelled, noShow, ...taught]) await cast.claim(zoe, request);
   await cast.act(zoe, 'releaseClaim', { request_id: released.id, revision: released.revision });
