@@ -1,6 +1,7 @@
 import js from '@eslint/js';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
 import tseslint from 'typescript-eslint';
 
 /** The app's layers, top first. Each may import only those after it. */
@@ -43,7 +44,7 @@ export default defineConfig(
   js.configs.recommended,
   {
     files: ['**/*.js'],
-    languageOptions: { sourceType: 'commonjs', globals: { __dirname: 'readonly', process: 'readonly' } },
+    languageOptions: { sourceType: 'commonjs', globals: globals.node },
   },
   {
     files: ['**/*.{ts,tsx,mts}'],
@@ -65,7 +66,14 @@ export default defineConfig(
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
-  { files: ['test/**', '*.mts'], extends: [tseslint.configs.disableTypeChecked] },
+  {
+    files: ['test/**', '*.mts'],
+    extends: [tseslint.configs.disableTypeChecked],
+    languageOptions: {
+      globals: { ...globals.node, ...globals.browser, ...globals.jest, understudy: 'readonly' },
+    },
+    rules: { 'no-undef': 'error' },
+  },
   forbid(['**/*.{ts,tsx}']),
   forbid(['index.ts', 'app.config.ts'], devOnly, serverCode),
   forbid(['src/**'], devOnly, serverCode, firebase),

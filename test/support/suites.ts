@@ -30,10 +30,12 @@ export async function runSuite(runner: keyof typeof RUNNERS, args: string[], env
   const child = spawn(process.execPath, command, {
     cwd: fromRoot(),
     env: { ...process.env, ...env, PLAYWRIGHT_JSON_OUTPUT_FILE: report },
+    detached: true,
   });
   child.stdout.pipe(process.stdout);
   child.stderr.pipe(process.stderr);
-  onStop(() => child.kill('SIGINT'));
+  // To its whole process group, since Jest leaves its workers running.
+  onStop(() => child.exitCode ?? child.signalCode ?? process.kill(-child.pid!, 'SIGINT'));
 
   const [exitCode] = await once(child, 'close');
   const [passed, failed] = existsSync(report)
