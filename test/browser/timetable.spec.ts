@@ -15,7 +15,7 @@ import {
   stored,
   team,
 } from './requestSteps';
-import { field, openTab, tap } from './steps';
+import { button, field, openTab, tap } from './steps';
 import { countTaps, teach } from './timetableSteps';
 
 const occurrences = (page) => screenOf(page).getByTestId('occurrence');
@@ -95,6 +95,7 @@ test('the Feed marks a clash with the reader’s timetable, and several classes 
   await tap(page, 'Claim 3 classes');
   await expect(page.getByRole('checkbox', { name: '10:00 AM' })).toContainText('Already covered');
   await expect(page.getByRole('checkbox', { name: '10:00 AM' })).not.toBeChecked();
+  await expect(button(page, 'Done')).toBeEnabled();
   await checkScreen(page, 'claim-several');
   const held = (await stored('covers', 'user_id', ben.uid)).map(({ starts_at }) => clockIn(starts_at, ZONE));
   expect(held.sort()).toEqual(['12:00 PM', '2:00 PM']);

@@ -81,9 +81,12 @@ export function ClaimSeveralSheet({ requests, onClose }: Props) {
             error: missed > 0 ? `${countClasses(missed)} could not be claimed. The list says why.` : null,
           }}
           verb="claim"
-          label={`Claim ${countClasses(wanted.length)}`}
-          disabled={wanted.length === 0}
-          onPress={() => claimAll.run()}
+          {...(wanted.length > 0 || claimAll.pending
+            ? {
+                label: claimAll.pending ? 'Claiming' : `Claim ${countClasses(wanted.length)}`,
+                onPress: () => claimAll.run(),
+              }
+            : { label: 'Done', kind: 'secondary', onPress: onClose })}
         />
       }
     >
