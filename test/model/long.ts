@@ -29,7 +29,7 @@ runCommand(async () => {
   const { actions, seed } = readOptions();
   await checkMachine({ web: false });
   const folder = scratch('model');
-  // The emulator logs a stack trace for each denied read, which comes to gigabytes.
+  // The emulator logs a stack trace for each denied read, which comes to hundreds of megabytes.
   onStop(() => rmSync(folder, { recursive: true, force: true }));
   await startBackend({ folder });
 

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { deleteDoc, doc, setDoc } from 'firebase/firestore/lite';
 import { addressOf, openProject, START } from '../functions/support/project';
 import { clientsOf, isAllowed, loadRules } from '../rules/clients';
-import { accessChecker } from './access';
+import { checkAccess } from './access';
 import { GROUP_MOVES } from './groupMoves';
 import { REQUEST_MOVES } from './requestMoves';
 import { callsOf, GROUP_IDS, storyOf, timeOf } from './stories';
@@ -96,21 +96,22 @@ function mirrorOf(project) {
     documents = Object.fromEntries(
       Object.keys(latest).map((path) => [path, fetched[path] ?? documents[path]]),
     );
+    const created = Object.fromEntries(Object.entries(fetched).filter(([path]) => !(path in versions)));
     versions = latest;
-    return { documents, fetched };
+    return { documents, created };
   };
 }
 
 async function play(story, project, clients, { calls: made, counts }) {
   const perform = performer(project, clients);
-  const [look, checkAccess] = [mirrorOf(project), accessChecker(clients, PEOPLE)];
+  const look = mirrorOf(project);
   let world = await foundWorld(project, perform);
 
   async function sweepAndCheck(calls) {
     await project.advance();
-    const { documents, fetched } = await look();
+    const { documents, created } = await look();
     checkInvariants(documents);
-    const alerts = documentsIn(fetched, 'notifications').flatMap(({ user_id, kind, request_ids }) =>
+    const alerts = documentsIn(created, 'notifications').flatMap(({ user_id, kind, request_ids }) =>
       request_ids.map((id) => `${user_id} ${kind} ${id}`),
     );
     const view = { ...viewOfDatabase(documents), alerts: alerts.sort(), wrongAnswers: [] };
@@ -121,7 +122,7 @@ async function play(story, project, clients, { calls: made, counts }) {
     const prediction = predictions.find((each) => isDeepStrictEqual(each.view, view)) ?? predictions[0];
     assert.deepEqual(view, prediction.view);
     world = prediction.world;
-    counts.reads = await checkAccess(world, documents);
+    counts.reads += await checkAccess(clients, PEOPLE, world, documents);
     counts.alerts += alerts.length;
   }
 

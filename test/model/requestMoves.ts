@@ -1,5 +1,6 @@
 import {
   but,
+  callOut,
   cancel,
   couldClaim,
   endHeadStart,
@@ -85,7 +86,7 @@ function publishRequest(world, who, input) {
     phase: opens_at ? 'priority' : 'all',
   });
   const later = opens_at ? world.people.filter((uid) => !early.includes(uid)) : [];
-  tell(world, request.sos ? 'sos' : 'new_request', request, but(later, couldClaim));
+  callOut(world, request, but(later, couldClaim));
 }
 
 function editRequest(world, who, request, input) {
@@ -105,9 +106,8 @@ function editRequest(world, who, request, input) {
   const [reformatted, asItWas] = [changed('format'), { ...request }];
   Object.assign(request, patch, { revision: request.revision + 1 });
   if (reformatted && request.phase === 'all')
-    tell(
+    callOut(
       world,
-      'new_request',
       request,
       (_world, edited, uid) => couldClaim(world, edited, uid) && !isEligible(world, asItWas, uid),
     );

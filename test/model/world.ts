@@ -44,6 +44,9 @@ export function tell(world, kind, request, meant) {
   world.due.push({ kind, request: structuredClone(request), meant });
 }
 
+export const callOut = (world, request, meant) =>
+  tell(world, request.sos ? 'sos' : 'new_request', request, meant);
+
 export const person = (wanted) => (_world, _request, uid) => uid === wanted;
 export const but = (uids, meant) => (world, request, uid) =>
   !uids.includes(uid) && meant(world, request, uid);
@@ -60,7 +63,7 @@ export function openToAll(request) {
 
 export function endHeadStart(world, request) {
   openToAll(request);
-  tell(world, 'new_request', request, but(request.early, couldClaim));
+  callOut(world, request, but(request.early, couldClaim));
 }
 
 function endClaim(request, how) {
@@ -74,8 +77,7 @@ export function reopen(world, request, how, actor) {
   Object.assign(request, { status: 'open', revision: request.revision + 1, marksFrom: world.now });
   tell(world, how, request, but([actor], isPoster));
   tell(world, how, request, but([actor], person(substitute)));
-  if (isOpen(world, request))
-    tell(world, request.sos ? 'sos' : 'new_request', request, but([actor, substitute], worthAskingAgain));
+  if (isOpen(world, request)) callOut(world, request, but([actor, substitute], worthAskingAgain));
 }
 
 export function cancel(world, request) {
