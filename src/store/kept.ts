@@ -36,7 +36,12 @@ export const SECRET_KINDS = {
   contact: contactSchema,
   savedClasses: savedClassSchema,
   studios: studioSchema,
-  unsent: z.unknown(),
+  unsent: z.object({
+    key: z.string(),
+    groupId: z.string().nullish(),
+    keptAt: z.number(),
+    values: z.unknown(),
+  }),
 };
 
 type Schemas = typeof PLAIN_KINDS & typeof SECRET_KINDS;

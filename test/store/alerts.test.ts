@@ -9,6 +9,8 @@ import { selectInbox, selectUnreadCount } from '../../src/store/selectors/accoun
 const notTheInvite = ({ path }: { path: string }) => path !== 'groups';
 const tray = () => phoneState.tray.get().filter(notTheInvite);
 const scheduled = () => phoneState.scheduled.get().filter(notTheInvite);
+const clockIn = (ms: number) => timeIn(Date.now() + ms, 'Europe/Lisbon');
+const quietNow = () => ({ from: clockIn(-HOUR), until: clockIn(2 * HOUR) });
 const inboxHolds = ({ uid }: { uid: string }, count: number) =>
   expect
     .poll(async () => {
@@ -54,7 +56,7 @@ test('turning alerts on replays nothing, also when it was done with the app clos
 test('quiet hours hold an alert back, a muted group sends none, and an SOS gets through both', async () => {
   const { ana, ben, group } = await twoColleagues();
   const app = await (await installApp(ben)).launch();
-  const [from, until] = [-HOUR, 2 * HOUR].map((shift) => timeIn(Date.now() + shift, 'Europe/Lisbon'));
+  const { from, until } = quietNow();
   await perform(app.runtime, 'saveProfile', { quiet_hours: { from, until } });
   const held = await cast.post(ana, group);
   await expect.poll(scheduled).toMatchObject([{ path: `request/${held.id}` }]);
@@ -66,6 +68,23 @@ test('quiet hours hold an alert back, a muted group sends none, and an SOS gets 
   await cast.act(ana, 'sendSos', { request_id: muted.id });
   await expect.poll(tray).toMatchObject([{ urgent: true }]);
   expect(scheduled()).toHaveLength(1);
+});
+
+test('a held alert is dropped when its class begins first, or is claimed', async () => {
+  const { ana, ben, group } = await twoColleagues();
+  const cy = await cast.person('Cy');
+  await cast.join(ana, group, cy);
+  const app = await (await installApp(ben)).launch();
+  await perform(app.runtime, 'saveProfile', { quiet_hours: quietNow() });
+
+  const soon = await cast.post(ana, group, { starts_at: Date.now() + HOUR });
+  await app.eventually((state) => selectInbox(state)[0]?.request_id).toBe(soon.id);
+  const later = await cast.post(ana, group);
+  await expect.poll(scheduled).toMatchObject([{ path: `request/${later.id}` }]);
+
+  await cast.claim(cy, later);
+  await expect.poll(scheduled).toEqual([]);
+  expect(tray()).toEqual([]);
 });
 
 test('the after-cover reminder waits on the device for the end of the class, wherever that moves', async () => {

@@ -1,5 +1,5 @@
 import './surroundings';
-import { expect, onTestFinished, vi } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 import { type PhoneState, phoneState } from '../../dev/browser/phoneState';
 import { calendar } from '../../dev/browser/standIns/calendar';
 import { createNotifications } from '../../dev/browser/standIns/notifications';

@@ -1,7 +1,7 @@
 import { signInWithEmailAndPassword } from 'firebase/auth';
 import { expect, test } from 'vitest';
 import { handoffClosesAt } from '../../domain/requests/permissions';
-import { MINUTE } from '../../domain/time';
+import { DAY, MINUTE } from '../../domain/time';
 import { cast, deviceSettled, installApp, phoneState, server, twoColleagues } from './app';
 import { describeFailure } from '../../src/repositories/failures';
 import { perform } from '../../src/store/actions';
@@ -9,6 +9,7 @@ import { selectProfile, selectStage } from '../../src/store/selectors/account';
 import { selectCovers } from '../../src/store/selectors/classes';
 import { selectFeed, selectPassedFeed } from '../../src/store/selectors/feed';
 import { selectGroups } from '../../src/store/selectors/groups';
+import { listsPut } from '../../src/store/slices/lists';
 import type { RootState } from '../../src/store/store';
 
 const feedTitles = (state: RootState) => selectFeed(state).map(({ title }) => title);
@@ -88,6 +89,31 @@ test('with no signal, a handoff is kept until a day after its class and no longe
   phone.clock.ahead += MINUTE;
   await phone.launch();
   expect(phone.secureText()).not.toContain('0042#');
+});
+
+test('an unsent form goes with its group, or after 14 days', async () => {
+  const { ana, ben, group } = await twoColleagues();
+  const phone = await installApp(ben);
+  const app = await phone.launch();
+  for (const [values, groupId] of [
+    ['1111#', group],
+    ['2222#', null],
+  ]) {
+    const key = `unsent/${groupId}`;
+    app.runtime.store.dispatch(listsPut([[key, [{ key, groupId, keptAt: Date.now(), values }]]]));
+  }
+  await expect.poll(phone.secureText).toMatch(/1111#.*2222#/);
+
+  await cast.act(ana, 'removeMember', { group_id: group, user_id: ben.uid });
+  await expect.poll(phone.secureText).not.toContain('1111#');
+  await app.close();
+  phone.clock.ahead = 13 * DAY;
+  await (await phone.launch()).close();
+  expect(phone.secureText()).toContain('2222#');
+
+  phone.clock.ahead = 14 * DAY;
+  await phone.launch();
+  expect(phone.secureText()).not.toContain('2222#');
 });
 
 test('another account signing in finds nothing of the last', async () => {

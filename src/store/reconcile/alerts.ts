@@ -1,14 +1,13 @@
 import * as z from 'zod';
 import { deliveryTime } from '../../../domain/alerts/preferences';
 import type { Notification } from '../../../domain/model/notifications';
-import type { Profile } from '../../../domain/model/people';
 import { DAY } from '../../../domain/time';
-import type { DeviceNotifications } from '../../device/types';
 import { selectInbox, selectProfile } from '../selectors/account';
 import { selectPendingAcks, selectRecentCovers } from '../selectors/classes';
 import { selectAllLive } from '../selectors/lists';
 import type { Context, RootState } from '../store';
 import { accountPrefix, plainShelf, readStored, writeStored } from '../stored';
+import { willMatter, withdrawOvertaken } from './heldAlerts';
 import { scheduleReminders, toLocal } from './reminders';
 
 export const ALERT_LISTS = ['profile', 'covers', 'acks', 'inbox'] as const;
@@ -30,18 +29,6 @@ const selectCoversToRemindOf = (state: RootState) =>
       ? selectPendingAcks(state).some((ack) => ack.request_id === cover.request_id)
       : cover.status === 'claimed' && !cover.flags.includes('cant_make_it'),
   );
-
-async function announce(
-  notifications: DeviceNotifications,
-  item: Notification,
-  profile: Profile,
-  now: number,
-) {
-  const at = deliveryTime(item, profile, now);
-  if (at === null) return;
-  const local = toLocal(item, profile);
-  await (at > now ? notifications.schedule({ ...local, at }) : notifications.show(local));
-}
 
 /** Shows each new Inbox item once, withdraws it when it is read, and keeps the reminders scheduled. */
 export async function reconcileAlerts(context: Context): Promise<void> {
@@ -70,9 +57,17 @@ export async function reconcileAlerts(context: Context): Promise<void> {
     now - item.created_at < DAY &&
     !reminders.includes(toLocal(item, profile).id);
 
+  const announce = async (item: Notification) => {
+    const at = deliveryTime(item, profile, now);
+    const local = toLocal(item, profile);
+    if (at === now) await notifications.show(local);
+    else if (at !== null && willMatter(state, item, at)) await notifications.schedule({ ...local, at });
+  };
+
+  await withdrawOvertaken(notifications, state);
   for (const item of [...inbox].reverse()) {
     if (item.read && last.unread.includes(item.id)) await notifications.cancel(toLocal(item, profile).id);
-    else if (allowed && last.allowed && isNews(item)) await announce(notifications, item, profile, now);
+    else if (allowed && last.allowed && isNews(item)) await announce(item);
   }
 
   const seen = inbox.map(({ id }) => id);

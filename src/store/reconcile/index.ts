@@ -1,8 +1,8 @@
 import { reportFailure } from '../report';
 import { selectInbox, selectProfile } from '../selectors/account';
-import { selectPendingAcks, selectRecentCovers } from '../selectors/classes';
+import { selectListedRequests, selectPendingAcks, selectRecentCovers } from '../selectors/classes';
 import { selectAllLive } from '../selectors/lists';
-import { selectIsKept } from '../selectors/standing';
+import { selectIsKept, selectKnowsAllOpen } from '../selectors/standing';
 import { selectDevice } from '../slices/device';
 import { selectDocsByKind } from '../slices/lists';
 import { selectNow } from '../slices/time';
@@ -31,6 +31,8 @@ const alertInputs = (state: RootState) => [
   ...coverInputs(state),
   selectInbox(state),
   selectPendingAcks(state),
+  selectListedRequests(state),
+  selectKnowsAllOpen(state),
   selectAllLive(state, ALERT_LISTS),
   selectDevice(state).notifications,
 ];

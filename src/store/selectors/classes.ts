@@ -61,7 +61,7 @@ export const selectFigures = createListSelector([selectMyClasses, selectNow], (c
   coveringThisWeek: classes.filter((item) => isCover(item) && item.starts_at < now + 7 * DAY).length,
 }));
 
-const selectListedRequests = indexBy(
+export const selectListedRequests = indexBy(
   createSelector(
     [selectOpenRequests, selectPostedRequests, allOfKind('claimed')],
     (open, posted, claimed) => [...open, ...posted, ...claimed],

@@ -32,5 +32,5 @@ export function selectStatus(state: RootState, keys: readonly string[]): Status 
   return missing.includes('failed') ? 'failed' : 'loading';
 }
 
-export const selectAllLive = (state: RootState, keys: readonly Kind[]) =>
+export const selectAllLive = (state: RootState, keys: readonly string[]) =>
   keys.every((key) => selectHealth(state, key) === 'live');

@@ -21,8 +21,8 @@ import { selectAccount } from '../slices/session';
 import { selectNow } from '../slices/time';
 import type { RootState } from '../store';
 import { selectCovers, selectCoversWithAccess } from './classes';
-import { selectMemberships } from './groups';
-import { selectStatus } from './lists';
+import { selectMemberships, selectMembershipsByGroup } from './groups';
+import { allOfKind, createListSelector, selectAllLive, selectStatus } from './lists';
 
 /**
  * Covers are followed for as long as a handoff can stay open, and further back when the device still
@@ -69,22 +69,41 @@ export const selectStandingSources = createSelector(
   },
 );
 
+const UNSENT_FORM_LIFE = 14 * DAY;
+
+/** An unsent form may hold a door code, so it goes with its group, or once it has been abandoned. */
+const selectUnsentKeys = createListSelector(
+  [allOfKind('unsent'), selectMembershipsByGroup, selectNow],
+  (forms, mine, now) =>
+    forms
+      .filter(({ groupId, keptAt }) => (!groupId || mine.has(groupId)) && now < keptAt + UNSENT_FORM_LIFE)
+      .map(({ key }) => key),
+);
+
 /** Whether a list belongs on the device. One that does not is erased, and leaves memory with its screen. */
 export const selectIsKept = createSelector(
-  [selectStandingSources, selectMemberships],
-  (sources, memberships) => {
+  [selectStandingSources, selectMemberships, selectUnsentKeys],
+  (sources, memberships, unsentKeys) => {
     const rosters = memberships.map(({ group_id }) => membersOf(group_id));
-    const keys = new Set([...sources, ...rosters].map(({ key }) => key));
-    return (key: string) => keys.has(key) || kindOf(key) === 'unsent';
+    const keys = new Set([...sources, ...rosters].map(({ key }) => key).concat(unsentKeys));
+    return (key: string) => keys.has(key);
   },
 );
 
-function statusOf(...kinds: Kind[]) {
-  const selectKeys = createSelector([selectStandingSources], (sources) =>
+const keysOf = (kinds: Kind[]) =>
+  createSelector([selectStandingSources], (sources) =>
     sources.map(({ key }) => key).filter((key) => kinds.some((kind) => kind === kindOf(key))),
   );
+
+function statusOf(...kinds: Kind[]) {
+  const selectKeys = keysOf(kinds);
   return (state: RootState) => selectStatus(state, selectKeys(state));
 }
+
+const selectOpenKeys = keysOf(['memberships', 'open', 'posted']);
+
+/** While this holds, a request that is in none of the lists is not open. */
+export const selectKnowsAllOpen = (state: RootState) => selectAllLive(state, selectOpenKeys(state));
 
 export const selectDashboardStatus = statusOf('memberships', 'posted', 'covers');
 export const selectFeedStatus = statusOf('memberships', 'open', 'passes');

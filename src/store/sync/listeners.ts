@@ -81,7 +81,7 @@ export function createListeners(context: Context) {
     let releases: Stop[] = [];
     const stop = follow(
       store,
-      (state) => [selectStandingSources(state)],
+      (state) => [selectStandingSources(state), selectIsKept(state)],
       () => {
         const earlier = releases;
         releases = selectStandingSources(store.getState()).map(hold);
