@@ -15,5 +15,5 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
-  use: { ...PHONE, launchOptions: chromiumOptions(), actionTimeout: 20_000, screenshot: 'only-on-failure' },
+  use: { ...PHONE, launchOptions: chromiumOptions(), actionTimeout: 20_000 },
 });

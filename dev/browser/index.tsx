@@ -1,15 +1,15 @@
 import { registerRootComponent } from 'expo';
 import { enableScreens } from 'react-native-screens';
-import { App } from '../../src/App';
 import { Workbench } from '../panel/Workbench';
 import { phoneState } from './phoneState';
+import { quit, QuittableApp } from './QuittableApp';
 import { clock, services } from './services';
 import { tapNotification } from './standIns/notifications';
 
 // On by default on a phone. It is what hides the screens left behind.
 enableScreens();
 
-const handles = { services, clock, phoneState, tapNotification };
+const handles = { services, clock, phoneState, tapNotification, quit };
 
 declare global {
   /** For the browser tests, the benchmarks and the console. */
@@ -19,6 +19,6 @@ globalThis.understudy = handles;
 
 registerRootComponent(() => (
   <Workbench>
-    <App services={services} />
+    <QuittableApp />
   </Workbench>
 ));

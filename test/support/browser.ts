@@ -1,4 +1,4 @@
-import { test as base, expect, type BrowserContext, type Page, type Request } from '@playwright/test';
+import { test as base, expect, type Page, type Request } from '@playwright/test';
 import { devServer, switchboard } from '../../dev/functions/server';
 import { recordQuery } from '../../dev/functions/traffic';
 import { addresses } from '../../dev/launcher/environment';
@@ -6,7 +6,7 @@ import { createCast, type Cast, type Person } from '../../dev/sample/cast';
 import { codeIn } from '../../dev/switchboard/client';
 import { DEFAULT_SWITCHES, type Switches } from '../../dev/switchboard/types';
 import { ZONE } from './chromium';
-import { newPhone, type PhoneOptions } from './phone';
+import { closePhone, newPhone, type PhoneOptions } from './phone';
 import { QUERY_LOGS } from './queryLogs';
 
 export { checkScreen } from './checkScreen';
@@ -61,24 +61,27 @@ export const test = base.extend<Fixtures>({
   expectedErrors: ({}, use) =>
     use([/^Failed to load resource: (?!.*status of (404|500))/, /Could not reach Cloud Firestore backend/]),
 
-  async open({ browser, expectedErrors }, use) {
-    const phones: BrowserContext[] = [];
+  async open({ browser, expectedErrors }, use, info) {
+    const phones: Page[] = [];
     const errors: string[] = [];
     await use(async (person = null, { path = '/', phone, ...options } = {}) => {
       const { clockOffsetMs } = await switchboard.read();
       const page = await newPhone(browser, person, { phone: { clockOffsetMs, ...phone }, ...options });
-      phones.push(
-        page
-          .context()
-          .on('console', (message) => message.type() === 'error' && errors.push(message.text()))
-          .on('weberror', (thrown) => errors.push(thrown.error().stack || thrown.error().message))
-          .on('request', recordQueries),
-      );
+      phones.push(page);
+      page
+        .context()
+        .on('console', (message) => message.type() === 'error' && errors.push(message.text()))
+        .on('weberror', (thrown) => errors.push(thrown.error().stack || thrown.error().message))
+        .on('request', recordQueries);
       await page.goto(path);
       return page;
     });
     const unexpected = errors.filter((error) => !expectedErrors.some((pattern) => pattern.test(error)));
-    await Promise.all(phones.map((phone) => phone.close()));
+    if (info.errors.length > 0)
+      await Promise.allSettled(
+        phones.map((page, index) => page.screenshot({ path: info.outputPath(`phone-${index + 1}.png`) })),
+      );
+    await Promise.all(phones.map(closePhone));
     expect(unexpected, 'console errors').toEqual([]);
   },
 

@@ -38,6 +38,13 @@ export async function newPhone(
   ).newPage();
 }
 
+/** Quits the app first, so that its listeners do not go on slowing the emulator. */
+export async function closePhone(page: Page) {
+  const context = page.context();
+  await Promise.allSettled(context.pages().map((open) => open.evaluate(() => globalThis.understudy?.quit())));
+  await context.close();
+}
+
 /** Reads and drives the stand-in phone around the app. */
 export const phoneOf = (page: Page) => ({
   get: <Name extends keyof PhoneState>(name: Name) =>
