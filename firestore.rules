@@ -71,7 +71,7 @@ service cloud.firestore {
       match /studios/{studioId} {
         allow read, delete: if isMe(userId);
         allow create, update: if isMe(userId)
-          && incoming().keys().hasOnly(['id', 'name', 'address', 'door_code', 'updated_at'])
+          && incoming().keys().hasOnly(['id', 'group_id', 'name', 'address', 'door_code', 'updated_at'])
           && incoming().id == studioId
           && isText(incoming().name, 500)
           && textOrBlank('address', 500)
@@ -84,7 +84,7 @@ service cloud.firestore {
           && incoming().keys().hasOnly([
             'id', 'group_id', 'studio_id', 'title', 'format', 'weekday', 'time', 'weekly', 'duration_min',
             'level', 'expected_attendance', 'pay_minor', 'regulars_notes', 'music', 'mat_orientation',
-            'notes', 'updated_at'
+            'notes', 'currency', 'updated_at'
           ])
           && incoming().id == classId
           && isText(incoming().title, 500)

@@ -13,7 +13,7 @@ import {
 } from './inputs';
 import { LIMITS } from './limits';
 import { ROLES } from './model/groups';
-import { type Reason, reasonSchema, type RefusalDetails, REFUSALS, refuse } from './refusals';
+import { faultsOf, type Reason, reasonSchema, type RefusalDetails, REFUSALS, refuse } from './refusals';
 import { draftFieldsInput, editFieldsInput, requestFieldsInput } from './requests/fields';
 
 /** A list whose length is checked, and refused by name, before any of its items. */
@@ -81,7 +81,15 @@ export const ACTIONS = {
   resendInvite: invite,
   revokeInvite: invite,
 
-  saveDraft: draftFieldsInput.extend(request.shape),
+  saveDraft: draftFieldsInput.extend({
+    ...request.shape,
+    partial_start: z
+      .string()
+      .pipe(z.templateLiteral([z.iso.date().optional(), 'T', z.iso.time({ precision: -1 }).optional()]))
+      .nullable()
+      .default(null),
+    currency: currencyInput.nullable().default(null),
+  }),
   discardDraft: request,
   publishRequest: posting,
   publishRequests: z.object({
@@ -130,6 +138,6 @@ export function parseInput<Name extends ActionName>(name: Name, input: unknown):
   if (parsed.success) return parsed.data as ParsedInput<Name>;
   const { issues } = parsed.error;
   const limit = issues.find((issue) => issue.code === 'custom')?.params;
-  const fields = Object.fromEntries(issues.map((issue) => [issue.path.join('.') || 'input', issue.message]));
+  const fields = faultsOf(parsed.error);
   return refuse(reasonSchema.catch('invalid').parse(limit?.reason), { fields });
 }

@@ -1,10 +1,7 @@
 import type { ClassRequest } from './model/requests';
+import { slotOf } from './requests/posting';
 import { whyOver } from './requests/permissions';
 import { standingOf } from './requests/wording';
-import { matchKey } from './text';
-
-const classKey = ({ studio, title, starts_at }: ClassRequest) =>
-  [matchKey(studio), matchKey(title), starts_at].join(' ');
 
 /** A group's coming classes, soonest first, sorted by what an admin has to do about them. */
 export function sortBoard(requests: readonly ClassRequest[], now: number) {
@@ -14,7 +11,7 @@ export function sortBoard(requests: readonly ClassRequest[], now: number) {
   );
   const all = [...latest.values()].sort((a, b) => a.starts_at - b.starts_at);
   const live = all.filter((request) => !whyOver(request, now));
-  const posted = new Set(live.map(classKey));
+  const posted = new Set(live.map(slotOf));
   return {
     uncovered: live.filter(({ status }) => status === 'open'),
     flagged: live.filter((request) => standingOf(request).tone === 'attention'),
@@ -22,10 +19,7 @@ export function sortBoard(requests: readonly ClassRequest[], now: number) {
     /** Cancelled when their poster left, and not yet posted again. */
     orphaned: all.filter(
       (each) =>
-        each.status === 'cancelled' &&
-        each.poster_left &&
-        now < each.starts_at &&
-        !posted.has(classKey(each)),
+        each.status === 'cancelled' && each.poster_left && now < each.starts_at && !posted.has(slotOf(each)),
     ),
   };
 }

@@ -62,3 +62,9 @@ export const payInput = (currency: string) =>
     context.addIssue(pay);
     return z.NEVER;
   });
+
+/** Pay that was named in another currency is dropped, never read as this one. */
+export const payIn = (
+  currency: string | undefined,
+  named: { pay_minor: number | null; currency: string | null },
+) => ((named.currency ?? currency) === currency ? named.pay_minor : null);

@@ -71,6 +71,10 @@ export const refusalDetailsSchema = z.object({
 });
 export type RefusalDetails = z.infer<typeof refusalDetailsSchema>;
 
+/** A message for each field at fault. */
+export const faultsOf = ({ issues }: z.ZodError) =>
+  Object.fromEntries(issues.map(({ path, message }) => [path.join('.') || 'input', message]));
+
 export const describeRefusal = ({ reason, fields = {} }: RefusalDetails) =>
   Object.values(fields)[0] ?? REFUSALS[reason];
 

@@ -75,6 +75,7 @@ async function saveTimetables({ db, groups, today, zone, startOf }: Studio) {
     const owner = db.doc(`profiles/${weekly.teacher}`);
     const studio = studioSchema.parse({
       ...STUDIOS[weekly.studio],
+      group_id: groups[STUDIOS[weekly.studio].group],
       id: studioIds[weekly.studio],
       updated_at: today,
     });
@@ -82,7 +83,8 @@ async function saveTimetables({ db, groups, today, zone, startOf }: Studio) {
       ...{ music: null, mat_orientation: null, notes: null, regulars_notes: null },
       ...weekly.details,
       id: randomUUID(),
-      group_id: groups[STUDIOS[weekly.studio].group],
+      group_id: studio.group_id,
+      currency: 'USD',
       studio_id: studio.id,
       weekday: new Date(dateIn(startOf(weekly), zone)).getUTCDay(),
       time: weekly.time,

@@ -83,7 +83,10 @@ export const draftSchema = requestSchema
     title: optionalText,
     format: optionalText,
     starts_at: optionalNumber,
+    /** What the form held, where that is not yet a start: a date with no time, say. */
+    partial_start: optionalText.default(null),
     duration_min: optionalNumber,
+    currency: optionalText.default(null),
   });
 export type Draft = z.infer<typeof draftSchema>;
 

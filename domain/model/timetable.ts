@@ -1,9 +1,10 @@
 import * as z from 'zod';
 import { requestSchema } from './requests';
 
-/** `profiles/{uid}/studios/{id}`: a studio's address and door code, kept once. */
+/** `profiles/{uid}/studios/{id}`: a studio's address and door code, kept once for each group. */
 export const studioSchema = z.object({
   id: z.string(),
+  group_id: z.string(),
   name: z.string(),
   address: z.string().nullable(),
   door_code: z.string().nullable(),
@@ -25,6 +26,7 @@ export const savedClassSchema = requestSchema
     mat_orientation: true,
     notes: true,
     pay_minor: true,
+    currency: true,
     updated_at: true,
   })
   .extend({

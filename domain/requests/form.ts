@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import type { Group } from '../model/groups';
-import { payInput, plainAmount } from '../money';
+import { payIn, payInput, plainAmount } from '../money';
 import { dateIn, formatDate, instantOf, timeIn, zoneName } from '../time';
 import {
   draftFieldsInput,
@@ -43,9 +43,18 @@ export function toText(known: Known, { timezone, currency }: Locality): ClassTex
 const USUAL_DURATION = 60;
 
 /** What a form for an unposted class opens with. A group that was left is dropped, and an only group chosen. */
-export function openingText(known: Known, groups: readonly Group[], locality: Locality): ClassText {
+export function openingText(
+  known: Known & { currency?: string | null },
+  groups: readonly Group[],
+  locality: Locality,
+): ClassText {
   const group = groups.length === 1 ? groups[0] : groups.find(({ id }) => id === known.group_id);
-  return toText({ duration_min: USUAL_DURATION, ...known, group_id: group?.id }, locality);
+  const { currency } = group ?? locality;
+  const pay_minor = payIn(currency, { pay_minor: null, currency: null, ...known });
+  return toText(
+    { duration_min: USUAL_DURATION, ...known, group_id: group?.id, pay_minor },
+    { ...locality, currency },
+  );
 }
 
 /** Milliseconds, or a message that says what is wrong. Without `now`, a past time is fine. */
@@ -69,9 +78,10 @@ const startInput = (zone: string, now?: number) =>
 export const classFormInput = ({ timezone, currency }: Locality, now?: number) =>
   requestFieldsInput.extend({ starts_at: startInput(timezone, now), pay_minor: payInput(currency) });
 
+/** A start that cannot be read yet is no fault in a draft, which keeps it as `partial_start`. */
 export const draftFormInput = ({ timezone, currency }: Locality) =>
   draftFieldsInput.extend({
-    starts_at: z.preprocess((start) => start || null, startInput(timezone).nullable()),
+    starts_at: startInput(timezone).nullable().catch(null),
     pay_minor: payInput(currency),
   });
 

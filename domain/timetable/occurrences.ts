@@ -1,7 +1,7 @@
 import type { Group } from '../model/groups';
 import type { ClassRequest } from '../model/requests';
 import type { SavedClass, Studio } from '../model/timetable';
-import { matchKey } from '../text';
+import { slotOf } from '../requests/posting';
 import { dateIn, DAY, instantOf, overlaps, shiftDate, type Span, timeIn } from '../time';
 
 /** A saved class with what it points to. It has no group once its teacher has left that group. */
@@ -86,8 +86,7 @@ export const findPosted = ({ taught, starts_at }: Occurrence, own: readonly Clas
     (request) =>
       request.starts_at === starts_at &&
       (request.status === 'open' || request.status === 'claimed') &&
-      matchKey(request.title) === matchKey(taught.title) &&
-      matchKey(request.studio) === matchKey(taught.studio.name),
+      slotOf(request) === slotOf({ studio: taught.studio.name, title: taught.title, starts_at }),
   );
 
 /** The weekly class that its teacher would be giving during `span`, unless a substitute has it. */

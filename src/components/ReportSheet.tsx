@@ -4,8 +4,8 @@ import { useForm } from 'react-hook-form';
 import { ACTIONS } from '../../domain/actions';
 import { useServices } from '../services';
 import { useAction } from '../store';
-import { Banner, Button, Sheet, TextField, useConfirm, useToast } from './common';
-import { Remark } from './Remark';
+import { Sheet, TextField, useConfirm, useToast } from './common';
+import { Submit } from './Submit';
 
 interface Props {
   subject: { request_id: string } | { user_id: string };
@@ -45,19 +45,7 @@ export function ReportSheet({ subject, onClose }: Props) {
     <Sheet
       title={'request_id' in subject ? 'Report this request' : 'Report this person'}
       onClose={close}
-      footer={
-        <>
-          <Banner tone="danger" message={report.error} />
-          {report.offline && <Remark icon="offline" text="Connect to send a report" />}
-          <Button
-            kind="main"
-            label="Send report"
-            busy={report.pending}
-            disabled={report.offline}
-            onPress={send}
-          />
-        </>
-      }
+      footer={<Submit action={report} label="Send report" verb="send a report" onPress={send} />}
     >
       <TextField
         control={control}

@@ -3,6 +3,7 @@ import { groupBy } from '../../domain/lists';
 import { countClasses } from '../../domain/text';
 import { dateIn, formatDate, shiftDate } from '../../domain/time';
 import { selectToday, useAppSelector, useReader } from '../store';
+import type { Tone } from '../theme';
 import type { ListSection } from './common';
 
 export function nameDay(date: string, today: string) {
@@ -12,6 +13,20 @@ export function nameDay(date: string, today: string) {
   return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'EEEE d MMMM' : 'EEE d MMM yyyy');
 }
 
+export const classSection = <Item>(title: string, data: readonly Item[], tone?: Tone): ListSection<Item> => ({
+  key: title,
+  title,
+  count: countClasses(data.length),
+  tone,
+  data,
+});
+
+export const sectionsByDate = <Item>(items: readonly Item[], dateOf: (item: Item) => string, today: string) =>
+  [...groupBy(items, dateOf)].map(([date, data]) => ({
+    ...classSection<Item>(nameDay(date, today), data),
+    key: date,
+  }));
+
 /** A `List`'s sections: classes, already in order, under the device's days. */
 export function useDaySections<Item extends { starts_at: number }>(
   items: readonly Item[],
@@ -19,13 +34,7 @@ export function useDaySections<Item extends { starts_at: number }>(
   const { timezone } = useReader();
   const today = useAppSelector(selectToday);
   return useMemo(
-    () =>
-      [...groupBy(items, (item) => dateIn(item.starts_at, timezone))].map(([date, data]) => ({
-        key: date,
-        title: nameDay(date, today),
-        count: countClasses(data.length),
-        data,
-      })),
+    () => sectionsByDate(items, (item) => dateIn(item.starts_at, timezone), today),
     [items, timezone, today],
   );
 }

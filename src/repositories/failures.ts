@@ -3,6 +3,7 @@ import { FunctionsError } from 'firebase/functions';
 import { ZodError } from 'zod';
 import {
   describeRefusal,
+  faultsOf,
   type Reason,
   Refusal,
   type RefusalDetails,
@@ -51,10 +52,7 @@ export const mishap = (reason: Mishap): Failure => ({ reason, message: MISHAPS[r
 
 export function describeFailure(error: unknown): Failure {
   if (error instanceof Refusal) return refusal(error.details);
-  if (error instanceof ZodError) {
-    const fields = Object.fromEntries(error.issues.map(({ path, message }) => [path.join('.'), message]));
-    return refusal({ reason: 'invalid', fields });
-  }
+  if (error instanceof ZodError) return refusal({ reason: 'invalid', fields: faultsOf(error) });
   if (error instanceof FunctionsError) {
     const details = refusalDetailsSchema.safeParse(error.details);
     if (details.success) return refusal(details.data);

@@ -39,6 +39,7 @@ export const SECRET_KINDS = {
   unsent: z.object({
     key: z.string(),
     groupId: z.string().nullish(),
+    becomes: z.string().optional(),
     keptAt: z.number(),
     values: z.unknown(),
   }),

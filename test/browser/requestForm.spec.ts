@@ -115,13 +115,13 @@ test('a draft may be incomplete, alerts nobody, and is later published or delete
   const { ana, ben, group } = await team(cast);
   const page = await open(ana);
   await tap(page, 'New request');
-  await fillClass(page, { 'Class title': 'Yin', 'Door code': '0042#' });
+  await fillClass(page, { 'Class title': 'Yin', 'Door code': '0042#', Date: await dateAhead(2) });
   await tap(page, 'Save draft');
   await expect(cards(page, 'Yin')).toContainText('Draft');
   expect(await alertKindsOf(ben)).toEqual([]);
 
   await openCard(page, 'Yin');
-  await fillClass(page, { Studio: 'Loft', Format: 'Yoga', Date: await dateAhead(2), 'Start time': '07:00' });
+  await fillClass(page, { Studio: 'Loft', Format: 'Yoga', 'Start time': '07:00' });
   await tap(page, 'Publish');
   await expect(cards(page)).toHaveText([/Open/]);
   const [{ id }] = await requestsBy(ana);
@@ -197,4 +197,16 @@ test('times typed in another zone, on each side of a clock change, are right in 
     await expect(colleague.getByTestId('inbox-item').filter({ hasText: line })).toHaveCount(1);
     await expect.poll(async () => (await mailsTo(ben)).filter(({ body }) => line.test(body))).toHaveLength(1);
   }
+});
+
+test('a form whose reply was lost is dropped once its request turns up', async ({ cast, open }) => {
+  const page = await open((await team(cast)).ana);
+  await page.route('**/publishRequest', (route) => route.fetch().then(() => route.abort()));
+  await startRequest(page);
+  await tap(page, 'Publish');
+  await expect(screenOf(page)).toContainText('could not be reached');
+  await tap(page, 'Back');
+  await expect(cards(page)).toHaveCount(1);
+  await tap(page, 'New request');
+  await expect(field(page, 'Class title')).toHaveValue('');
 });

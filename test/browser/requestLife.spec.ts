@@ -52,6 +52,7 @@ test('an edit sends only what changed, and a new time is amber until the substit
   await expect(cards(substitute)).toContainText(/Changed.*7:00 PM/);
   expect(await colourOf(cards(substitute))).toBe('amber');
   await expect(screenOf(poster)).toContainText('the substitute has not confirmed it yet');
+  await expect(button(substitute, 'Allow calendar access')).toBeVisible();
   await openCard(substitute);
   await expect(button(substitute, 'Release')).toBeVisible();
   await checkScreen(substitute, 'request-changed');

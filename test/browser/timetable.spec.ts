@@ -167,3 +167,47 @@ test('a door code fixed on a request reaches its studio, and an older draft does
   await expect.poll(() => saved('savedClasses')).toHaveLength(2);
   expect(await saved('studios')).toMatchObject([{ door_code: '7788*' }]);
 });
+
+test('a door code survives a corrected studio name, stays in its group, and can be cleared', async ({
+  cast,
+  open,
+}) => {
+  const { ana, group } = await team(cast);
+  await cast.group(ana, [], { name: 'Uptown Barre' });
+  await teach(cast, ana, [[group, 1, '06:15']]);
+  const page = await open(ana);
+  await tap(page, 'My classes');
+  await screenOf(page).getByTestId('saved-class').click();
+  for (const [change, code] of [
+    [{ Studio: 'Harbor Studio, room 2' }, '0042#'],
+    [{ Studio: 'Harbor Studio', Group: 'Uptown Barre' }, ''],
+    [{ Group: 'Harbor Yoga' }, '0042#'],
+  ]) {
+    await fillClass(page, change);
+    await expect(field(page, 'Door code')).toHaveValue(code);
+  }
+  await fillClass(page, { 'Door code': '' });
+  await tap(page, 'Save class');
+  await page.getByRole('radio', { name: 'Studios' }).click();
+  await expect(screenOf(page)).toContainText('No door code');
+});
+
+test('saving a studio again after a timeout still offers its new code to upcoming requests', async ({
+  cast,
+  open,
+}) => {
+  const { ana, group } = await team(cast);
+  await teach(cast, ana, [[group, 1, '06:15']]);
+  await cast.post(ana, group, { door_code: '0042#' });
+  const page = await open(ana);
+  await tap(page, 'My classes');
+  await page.getByRole('radio', { name: 'Studios' }).click();
+  await tap(page, /Harbor Studio/);
+  await fillClass(page, { 'Door code': '7788*' });
+  const timedOut = expect(screenOf(page)).toContainText('could not be reached', { timeout: 60_000 });
+  await page.route(/Firestore\/Write/, (route) => timedOut.then(() => route.continue()));
+  await tap(page, 'Save studio');
+  await timedOut;
+  await tap(page, 'Save studio');
+  await expect(dialogOf(page)).toContainText('Update 1 upcoming request?');
+});

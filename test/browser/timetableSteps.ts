@@ -9,15 +9,15 @@ export async function teach(cast, { uid }, classes) {
   for (const [group, weekday, time] of classes) {
     const fields = requestFieldsInput.parse(await cast.classInput(group, { door_code: '0042#' }));
     const { studio, savedClass } = toSaved(
-      { ...fields, weekday, time, weekly: true },
+      { ...fields, weekday, time, weekly: true, currency: 'USD' },
       { studios, classes: [] },
       randomUUID,
       0,
     );
     studios.push(studio);
     await server.db.doc(`profiles/${uid}/savedClasses/${savedClass.id}`).set(savedClass);
+    await server.db.doc(`profiles/${uid}/studios/${studio.id}`).set(studio);
   }
-  await server.db.doc(`profiles/${uid}/studios/${studios[0].id}`).set(studios[0]);
 }
 
 /** Counts what the page itself receives from now on. */

@@ -1,7 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { requestFieldsInput } from '../../domain/requests/fields';
-import { classFormInput, draftFormInput, onlyChanged, toText, toWire } from '../../domain/requests/form';
+import {
+  classFormInput,
+  draftFormInput,
+  onlyChanged,
+  openingText,
+  toText,
+  toWire,
+} from '../../domain/requests/form';
+import { changesIn, withChanges } from '../../domain/requests/unsent';
 
 const newYork = { timezone: 'America/New_York', currency: 'USD' };
 const now = Date.parse('2027-03-01T00:00Z');
@@ -53,5 +61,28 @@ test('an edit holds only the fields that were changed, cleared ones included', (
   expect(onlyChanged(classFormInput(newYork).parse(edited), typed, edited)).toEqual({
     door_code: null,
     title: 'Slow Flow',
+  });
+});
+
+test('a draft’s pay is not read in another currency', () => {
+  const draft = { pay_minor: 4500, currency: 'USD' };
+  const payIn = (currency) => openingText(draft, [{ ...newYork, currency }], newYork).pay_minor;
+  expect([payIn('USD'), payIn('JPY')]).toEqual(['45.00', '']);
+});
+
+test('an unsent form comes back with its studio’s present door code', () => {
+  const studio = { group_id: typed.group_id, name: typed.studio, door_code: typed.door_code };
+  const changes = changesIn(typed, blank, [studio]);
+  expect(withChanges(blank, changes, [{ ...studio, door_code: '77' }])).toEqual({
+    ...typed,
+    door_code: '77',
+  });
+});
+
+test('an abandoned edit does not undo a newer change', () => {
+  const changes = changesIn({ ...typed, door_code: 'abandoned', title: 'Yin' }, typed, []);
+  expect(withChanges({ ...typed, door_code: 'newer' }, changes, [])).toMatchObject({
+    door_code: 'newer',
+    title: 'Yin',
   });
 });

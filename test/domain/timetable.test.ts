@@ -16,7 +16,14 @@ import { detailsOf, weeklySlotOf, toSaved, upcomingAt } from '../../domain/timet
 // New York's clocks go forward on Sunday 14 March 2027, and back on Sunday 7 November.
 const newYork = { id: randomUUID(), timezone: 'America/New_York' };
 const auckland = { id: randomUUID(), timezone: 'Pacific/Auckland' };
-const studio = { id: 's', name: 'Harbor Studio', address: '1 Pier Rd', door_code: '0042#', updated_at: 0 };
+const studio = {
+  id: 's',
+  group_id: newYork.id,
+  name: 'Harbor Studio',
+  address: '1 Pier Rd',
+  door_code: '0042#',
+  updated_at: 0,
+};
 const at = Date.parse;
 
 const taught = (weekday, time, more = {}) => ({
@@ -92,7 +99,14 @@ describe('the classes between two dates', () => {
 describe('clashes', () => {
   const evening = taught(1, '23:30');
   const starts_at = at('2027-03-09T04:30Z');
-  const posted = { title: ' FLOW', studio: 'harbor  studio', starts_at, duration_min: 60, status: 'open' };
+  const posted = {
+    group_id: newYork.id,
+    title: ' FLOW',
+    studio: 'harbor  studio',
+    starts_at,
+    duration_min: 60,
+    status: 'open',
+  };
   const clash = (offset, own = [], classes = [evening]) =>
     findTimetableClash({ starts_at: starts_at + offset, duration_min: 60 }, classes, own);
 
@@ -112,7 +126,13 @@ describe('clashes', () => {
     const occurrence = occurrenceOn(evening, '2027-03-08');
     const cancelled = { ...posted, status: 'cancelled' };
     expect(findPosted(occurrence, [cancelled, posted])).toBe(posted);
-    expect(upcomingAt(studio, [cancelled, posted, { ...posted, studio: 'Loft' }], 0)).toEqual([posted]);
+    expect(
+      upcomingAt(
+        studio,
+        [cancelled, posted, { ...posted, studio: 'Loft' }, { ...posted, group_id: auckland.id }],
+        0,
+      ),
+    ).toEqual([posted]);
   });
 });
 
@@ -129,7 +149,7 @@ describe('saving a posted class', () => {
     duration_min: 60,
     expected_attendance: 0,
   });
-  const posting = { ...details, ...weeklySlotOf(starts_at, newYork.timezone), weekly: true };
+  const posting = { ...details, ...weeklySlotOf(starts_at, newYork.timezone), weekly: true, currency: 'USD' };
   const save = (changes, earlier?) =>
     toSaved(
       { ...posting, ...changes },
@@ -152,7 +172,26 @@ describe('saving a posted class', () => {
     const again = save({ studio: 'harborstudio', title: 'FLOW', door_code: null }, first);
     expect(again.studio).toEqual(first.studio);
     expect(again.savedClass.id).toBe(first.savedClass.id);
-    expect(save({ door_code: '77' }, first).studio).toEqual({ ...first.studio, door_code: '77' });
+    expect(save({ door_code: 'an old one' }, first).studio).toEqual(first.studio);
+  });
+
+  test.each(['77', null])('gives a studio the code %s once that is typed', (door_code) => {
+    const first = save({});
+    expect(save({ typed: { door_code } }, first).studio).toEqual({ ...first.studio, door_code });
+  });
+
+  test('keeps a studio of the same name in another group apart', () => {
+    const first = save({});
+    const { studio } = save({ group_id: auckland.id, door_code: null }, first);
+    expect(studio.id).not.toBe(first.studio.id);
+    expect(studio.door_code).toBeNull();
+  });
+
+  test('drops the pay once the group has another currency', () => {
+    const { studio, savedClass } = save({ pay_minor: 4500 });
+    const payIn = (currency) =>
+      detailsOf(ownClasses([savedClass], [studio], [{ ...newYork, currency }])[0]).pay_minor;
+    expect([payIn('USD'), payIn('JPY')]).toEqual([4500, null]);
   });
 
   test('at another time, adds to a weekly class but replaces a one-off', () => {

@@ -98,3 +98,13 @@ test.for([{ title: 'Yin' }, { door_code: '9999' }, { sos: true }])(
     });
   },
 );
+
+test('the id of a class that is over does not pass a new class off as posted', async ({ studio }) => {
+  const form = await studio.form();
+  const { request_id } = form;
+  await studio.act('poster', 'publishRequest', form);
+  await studio.act('poster', 'editRequest', { request_id, revision: 0, title: 'Yin' });
+  await studio.act('poster', 'cancelRequest', { request_id });
+  const later = { ...form, starts_at: new Date(Date.parse(form.starts_at) + HOUR).toISOString() };
+  expect(await studio.attempt('poster', 'publishRequest', later)).toBe('already_published');
+});

@@ -1,6 +1,7 @@
 import type { ActionResult } from '../../../domain/actions';
 import { Refusal, refuse } from '../../../domain/refusals';
 import type { Change } from '../../../domain/requests/change';
+import { whyOver } from '../../../domain/requests/permissions';
 import { changedFields, type Posting, publish } from '../../../domain/requests/posting';
 import { groups, handoffOf, membershipOf, requests } from '../data/collections';
 import { quotas, spend } from '../data/quotas';
@@ -48,7 +49,10 @@ export const publishRequests: Action<'publishRequests'> = (server, { uid }, { cl
           handoff &&
           existing.revision === 0 &&
           (changedFields({ ...existing, ...handoff }, posting).length > 0 || (posting.sos && !existing.sos));
-        return retyped ? refuse('already_published', { request_id }) : null;
+        // Nor is it a retry when an id whose class is over comes back with a start that is still ahead.
+        const reused =
+          whyOver(existing, now) && posting.starts_at > now && posting.starts_at !== existing.starts_at;
+        return retyped || reused ? refuse('already_published', { request_id }) : null;
       }
       const change = publish(posting, fetched(refs.group) ?? refuse('not_member'), poster, now);
       refuseDouble(change.after, rivals);

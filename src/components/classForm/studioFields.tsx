@@ -1,7 +1,7 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FIELD_LABELS } from '../../../domain/requests/fields';
-import { findStudio } from '../../../domain/timetable/saving';
+import { findStudio, STUDIO_FIELDS } from '../../../domain/timetable/saving';
 import { selectSaved, useAppSelector } from '../../store';
 import { Chips, Column, TextField } from '../common';
 import type { ClassForm } from './useClassForm';
@@ -10,17 +10,23 @@ import type { ClassForm } from './useClassForm';
 export function StudioField({ form }: { form: ClassForm }) {
   const { control, getValues, setValue } = form;
   const { studios } = useAppSelector(selectSaved);
-  const named = findStudio(studios, useWatch({ control, name: 'studio' }));
-  const previous = useRef(named);
+  const [group_id, studio] = useWatch({ control, name: ['group_id', 'studio'] });
+  const offered = studios.filter((each) => each.group_id === group_id);
+  const named = findStudio(studios, { group_id, studio });
+
+  // Correcting a name keeps the details that it had. Only another saved studio, or another group, swaps them.
+  const [beforeTyping, setBeforeTyping] = useState(named);
+  const source = named ?? offered.find(({ id }) => id === beforeTyping?.id);
+  const previous = useRef(source);
 
   const follow = useEffectEvent(() => {
     const left = previous.current;
-    previous.current = named;
-    if (left?.id === named?.id) return;
-    for (const name of ['address', 'door_code'] as const)
-      if (['', left?.[name]].includes(getValues(name))) setValue(name, named?.[name] ?? '');
+    previous.current = source;
+    if (left?.id === source?.id) return;
+    for (const name of STUDIO_FIELDS)
+      if (['', left?.[name]].includes(getValues(name))) setValue(name, source?.[name] ?? '');
   });
-  useEffect(() => follow(), [named?.id]);
+  useEffect(() => follow(), [source?.id]);
 
   return (
     <Column gap="sm">
@@ -30,12 +36,13 @@ export function StudioField({ form }: { form: ClassForm }) {
         label={FIELD_LABELS.studio}
         placeholder="Where it is taught"
         autoCapitalize="words"
+        onFocus={() => setBeforeTyping(source)}
       />
-      {studios.length > 0 && (
+      {offered.length > 0 && (
         <Chips
           scroll
           label="Saved places"
-          options={studios.map(({ name }) => ({ value: name, label: name }))}
+          options={offered.map(({ name }) => ({ value: name, label: name }))}
           value={named?.name}
           onChange={(name) => setValue('studio', name, { shouldValidate: true })}
         />
@@ -54,8 +61,8 @@ export const DOOR_CODE_INPUT = {
 
 /** It says when it differs from the studio's, as an old draft's may. */
 export function DoorCodeField({ form: { control } }: { form: ClassForm }) {
-  const [name, code] = useWatch({ control, name: ['studio', 'door_code'] });
-  const studio = findStudio(useAppSelector(selectSaved).studios, name);
+  const [group_id, name, code] = useWatch({ control, name: ['group_id', 'studio', 'door_code'] });
+  const studio = findStudio(useAppSelector(selectSaved).studios, { group_id, studio: name });
   const differs = studio?.door_code && studio.door_code !== code.trim();
   const hint = differs ? `${studio.name} is saved with ${studio.door_code}` : undefined;
   return (

@@ -4,17 +4,15 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import * as z from 'zod';
 import type { RequestFields } from '../../../domain/requests/fields';
 import type { ClassText, Locality } from '../../../domain/requests/form';
+import { changesIn, unsentChangesSchema, withChanges } from '../../../domain/requests/unsent';
 import { useServices } from '../../services';
-import { selectGroups, selectListedRequest, useAppSelector, useReader, useUnsentForm } from '../../store';
+import { selectGroups, selectSaved, useAppSelector, useReader, useUnsentForm } from '../../store';
 
 /** While `weekly` is null, it follows the saved class that the form describes. */
 export type ClassValues = ClassText & { sos: boolean; weekly: boolean | null };
 export type ClassForm = UseFormReturn<ClassValues, unknown, RequestFields>;
 
-const unsentSchema = z.object({
-  id: z.string(),
-  changes: z.record(z.string(), z.union([z.string(), z.boolean()])),
-});
+const unsentSchema = z.object({ id: z.string(), changes: unsentChangesSchema });
 
 interface Options {
   /** What the form is kept under until it is sent. */
@@ -30,14 +28,13 @@ interface Options {
 export function useClassForm({ name, initial, rulesFor }: Options) {
   const { device } = useServices();
   const unsent = useUnsentForm(name, unsentSchema);
-  const sentAfterAll = useAppSelector(
-    (state) => unsent.restored && selectListedRequest(state, unsent.restored.id),
-  );
-  const [restored, setRestored] = useState(sentAfterAll ? undefined : unsent.restored);
+  const { studios } = useAppSelector(selectSaved);
+  const [restored, setRestored] = useState(unsent.restored);
+  const [opening, setOpening] = useState(() => withChanges(initial, restored?.changes ?? [], studios));
   const [id, setId] = useState(() => restored?.id ?? device.newId());
 
   const form: ClassForm = useForm({
-    defaultValues: { ...initial, ...restored?.changes },
+    defaultValues: opening,
     resolver: (values, ...rest) =>
       zodResolver(rulesFor(values) as z.ZodType<RequestFields, ClassValues>)(values, ...rest),
   });
@@ -45,14 +42,12 @@ export function useClassForm({ name, initial, rulesFor }: Options) {
   const { subscribe } = form;
   useEffect(() => {
     const keep = ({ values }: { values: ClassValues }) => {
-      const changed = Object.entries(values).filter(
-        ([field, value]) => value !== initial[field as keyof ClassValues],
-      );
-      if (changed.length > 0) unsent.keep(unsentSchema.parse({ id, changes: Object.fromEntries(changed) }));
+      const changes = changesIn(values, initial, studios);
+      if (changes.length > 0) unsent.keep({ id, changes }, values.group_id, id);
       else unsent.discard();
     };
     return subscribe({ formState: { values: true }, callback: keep });
-  }, [subscribe, unsent, initial, id]);
+  }, [subscribe, unsent, initial, id, studios]);
 
   const sending = useRef(false);
   /** Like `handleSubmit`, but a second tap that lands before the button turns busy does nothing. */
@@ -68,6 +63,8 @@ export function useClassForm({ name, initial, rulesFor }: Options) {
     form,
     id,
     handleSend,
+    /** What the form held when this visit began. */
+    opening,
     /** Call it once the form is sent. */
     forget: unsent.discard,
     /** Present while the form holds what was typed on an earlier visit. */
@@ -77,6 +74,7 @@ export function useClassForm({ name, initial, rulesFor }: Options) {
         form.reset(initial);
         unsent.discard();
         setRestored(undefined);
+        setOpening(initial);
         setId(device.newId());
       }),
   };

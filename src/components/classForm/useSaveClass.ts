@@ -1,9 +1,10 @@
+import { useState } from 'react';
 import { useStore } from 'react-redux';
 import type { ClassRequest } from '../../../domain/model/requests';
 import type { SavedClass, Studio } from '../../../domain/model/timetable';
 import { FIELD_LABELS } from '../../../domain/requests/fields';
 import { listWords, plural } from '../../../domain/text';
-import { upcomingAt } from '../../../domain/timetable/saving';
+import { STUDIO_FIELDS, upcomingAt } from '../../../domain/timetable/saving';
 import { useServices } from '../../services';
 import {
   type RootState,
@@ -15,8 +16,6 @@ import {
 } from '../../store';
 import { useConfirm, useToast } from '../common';
 
-const SHARED_FIELDS = ['door_code', 'address'] as const;
-
 interface Saving {
   studio: Studio;
   savedClass?: SavedClass;
@@ -27,7 +26,8 @@ interface Saving {
 /** Saves a studio, alone or with a class. A new door code or address is offered to its upcoming requests. */
 export function useSaveClass() {
   const { clock } = useServices();
-  const { studios } = useAppSelector(selectSaved);
+  // As the form opened: a save that timed out already shows in the store.
+  const [{ studios }] = useState(useAppSelector(selectSaved));
   // Read afresh each time: the question can outlast the form that raised it.
   const store = useStore<RootState>();
   const save = useAction('saveClass');
@@ -53,7 +53,7 @@ export function useSaveClass() {
   async function offerUpdate({ studio, except }: Saving) {
     const before = studios.find(({ id }) => id === studio.id);
     if (!before) return;
-    const changed = SHARED_FIELDS.filter((name) => before[name] !== studio[name]);
+    const changed = STUDIO_FIELDS.filter((name) => before[name] !== studio[name]);
     const requests = upcomingAt(before, selectPostedRequests(store.getState()), clock.now()).filter(
       ({ id }) => id !== except,
     );

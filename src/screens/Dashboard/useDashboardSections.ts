@@ -49,7 +49,7 @@ export function useDashboardSections(): ListSection<DashboardRow>[] {
       ...acks.map((ack) => ({ key: `ack/${ack.request_id}`, ack })),
       ...invites.map((invite) => ({ key: invite.id, invite })),
       ...drafts.map(classRow),
-      ...(next && ['denied', 'failed'].includes(calendarSync) ? [{ key: 'calendar' } as const] : []),
+      ...(next && calendarSync !== 'on' && calendarSync !== 'off' ? [{ key: 'calendar' } as const] : []),
     ];
     return [
       { key: 'next', title: 'Your next cover', data: next ? [classRow(next)] : [] },

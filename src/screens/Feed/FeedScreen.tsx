@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import type { ClassRequest } from '../../../domain/model/requests';
-import { countClasses } from '../../../domain/text';
 import {
   Chip,
   Chips,
@@ -13,6 +12,7 @@ import {
   Screen,
   Segmented,
 } from '../../components/common';
+import { classSection } from '../../components/days';
 import { listState } from '../../components/listState';
 import {
   preferencesChanged,
@@ -25,7 +25,6 @@ import {
   useAppSelector,
   useRetry,
 } from '../../store';
-import type { Tone } from '../../theme';
 import { FeedCard } from './FeedCard';
 import { PostedTogether } from './PostedTogether';
 
@@ -66,22 +65,15 @@ export function FeedScreen() {
 
   const { open, sections } = useMemo(() => {
     const inGroup = (request: ClassRequest) => !group || request.group_id === group.id;
-    const section = (title: string, data: ClassRequest[], tone?: Tone) => ({
-      key: title,
-      title,
-      count: countClasses(data.length),
-      tone,
-      data,
-    });
     const open = feed.filter(inGroup);
     const sections = [
-      section(
+      classSection(
         'Urgent',
         open.filter(({ sos }) => sos),
         'danger',
       ),
-      section('Passed', showPassed ? passed.filter(inGroup) : [], 'neutral'),
-      section(
+      classSection('Passed', showPassed ? passed.filter(inGroup) : [], 'neutral'),
+      classSection(
         'Open to you',
         open.filter(({ sos }) => !sos),
       ),

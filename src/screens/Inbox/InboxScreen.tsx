@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { groupBy } from '../../../domain/lists';
 import { dateIn } from '../../../domain/time';
 import { Banner, type HelpTopic, List, LoadingState, Screen, useToast } from '../../components/common';
-import { nameDay } from '../../components/days';
+import { sectionsByDate } from '../../components/days';
 import { listState } from '../../components/listState';
 import {
   selectDevice,
@@ -59,11 +58,9 @@ export function InboxScreen() {
 
   const sections = useMemo(
     () =>
-      [...groupBy(inbox.items, (item) => dateIn(item.created_at, timezone))].map(([key, data]) => ({
-        key,
-        data,
-        title: nameDay(key, today),
-      })),
+      sectionsByDate(inbox.items, (item) => dateIn(item.created_at, timezone), today).map(
+        ({ count, ...day }) => day,
+      ),
     [inbox.items, timezone, today],
   );
 

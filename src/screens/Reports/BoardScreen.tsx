@@ -2,17 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useMemo } from 'react';
 import { sortBoard } from '../../../domain/board';
 import type { ClassRequest } from '../../../domain/model/requests';
-import { countClasses } from '../../../domain/text';
 import { ClassCard } from '../../components/ClassCard';
 import { badgeOf } from '../../components/classLook';
 import { Button, type HelpTopic, List, Screen, SummaryCard } from '../../components/common';
-import { useDaySections } from '../../components/days';
+import { classSection, useDaySections } from '../../components/days';
 import { listState } from '../../components/listState';
 import { ReopenButton } from '../../components/posterButtons';
 import { Remark } from '../../components/Remark';
 import type { ScreenProps } from '../../routes';
 import { useBoardRequests, useNow, useOffline } from '../../store';
-import type { Tone } from '../../theme';
 import { AdminReport, type ReportProps } from './AdminReport';
 
 const HELP: HelpTopic[] = [
@@ -51,14 +49,6 @@ const BoardCard = memo(function BoardCard({ request }: { request: ClassRequest }
   );
 });
 
-const section = (title: string, tone: Tone, data: ClassRequest[]) => ({
-  key: title,
-  title,
-  tone,
-  data,
-  count: countClasses(data.length),
-});
-
 function Board({ title, group, admin }: ReportProps) {
   const navigation = useNavigation();
   const offline = useOffline();
@@ -69,9 +59,9 @@ function Board({ title, group, admin }: ReportProps) {
     [requests.items, now],
   );
   const troubled = [
-    section('Not covered yet', 'neutral', uncovered),
-    section('Needs attention', 'attention', flagged),
-    section('Poster left the group', 'attention', orphaned),
+    classSection('Not covered yet', uncovered, 'neutral'),
+    classSection('Needs attention', flagged, 'attention'),
+    classSection('Poster left the group', orphaned, 'attention'),
   ];
   const days = useDaySections(covered);
 

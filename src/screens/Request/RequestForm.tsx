@@ -16,9 +16,9 @@ import { isWeekly, useRequestForm } from './useRequestForm';
 function PostingOptions({ form }: { form: ClassForm }) {
   const saved = useAppSelector(selectSaved);
   const { control } = form;
-  const [weekly, studio, title, starts_at] = useWatch({
+  const [weekly, group_id, studio, title, starts_at] = useWatch({
     control,
-    name: ['weekly', 'studio', 'title', 'starts_at'],
+    name: ['weekly', 'group_id', 'studio', 'title', 'starts_at'],
   });
   return (
     <Card rows>
@@ -26,7 +26,7 @@ function PostingOptions({ form }: { form: ClassForm }) {
         icon="repeat"
         label="I teach this every week"
         detail="Puts it on your timetable, to post in three taps next time."
-        value={isWeekly({ weekly, studio, title, starts_at }, saved)}
+        value={isWeekly({ weekly, group_id, studio, title, starts_at }, saved)}
         onChange={(on) => form.setValue('weekly', on)}
       />
       <SwitchField

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import type { ClassRequest, Draft } from '../../../domain/model/requests';
+import { payIn } from '../../../domain/money';
 import { type ClassText, joinStart, openingText, toText } from '../../../domain/requests/form';
 import { MINUTE } from '../../../domain/time';
 import { nextDate } from '../../../domain/timetable/occurrences';
@@ -52,10 +53,10 @@ export function useFormStart({
   function again(earlier: ClassRequest): ClassText {
     const locality = localityOf(earlier.group_id);
     const slot = weeklySlotOf(earlier.starts_at, earlier.timezone);
-    const studio = findStudio(studios, earlier.studio);
+    const studio = findStudio(studios, earlier);
     const address = studio?.address ?? earlier.address;
     const door_code = studio?.door_code ?? handoff.value?.door_code;
-    const pay_minor = earlier.currency === locality.currency ? earlier.pay_minor : null;
+    const pay_minor = payIn(locality.currency, earlier);
     const from = Math.max(clock.now(), earlier.starts_at - MINUTE);
     return {
       ...toText({ ...earlier, ...handoff.value, address, door_code, pay_minor }, locality),
@@ -68,6 +69,7 @@ export function useFormStart({
     const known = draft ? { ...draft, ...handoff.value } : taught ? detailsOf(taught) : { group_id: groupId };
     return {
       ...openingText(known, groups, localityOf(known.group_id)),
+      ...(draft?.partial_start && { starts_at: draft.partial_start }),
       ...(taught && { starts_at: joinStart(date ?? '', taught.time) }),
     };
   }

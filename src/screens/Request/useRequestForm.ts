@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import type { SavedClass, Studio } from '../../../domain/model/timetable';
-import { FIELD_NAMES } from '../../../domain/requests/fields';
+import { faultsOf } from '../../../domain/refusals';
+import { FIELD_NAMES, type RequestFields } from '../../../domain/requests/fields';
 import {
   classFormInput,
   draftFormInput,
@@ -13,9 +14,10 @@ import {
   findSavedClass,
   findStudio,
   type Saved,
+  STUDIO_FIELDS,
+  type StudioDetails,
   toSaved,
   weeklySlotOf,
-  withDetails,
 } from '../../../domain/timetable/saving';
 import { type ClassValues, useClassForm, useLocality } from '../../components/classForm/useClassForm';
 import { useSaveClass } from '../../components/classForm/useSaveClass';
@@ -26,11 +28,15 @@ import type { FormStart } from './useFormStart';
 
 /** Until its switch is touched, a class is weekly if the saved class that it repeats is. */
 export function isWeekly(
-  { weekly, studio, title, starts_at }: Pick<ClassValues, 'weekly' | 'studio' | 'title' | 'starts_at'>,
+  {
+    weekly,
+    starts_at,
+    ...named
+  }: Pick<ClassValues, 'group_id' | 'weekly' | 'studio' | 'title' | 'starts_at'>,
   saved: Saved,
 ) {
   const { date, time } = splitStart(starts_at);
-  return weekly ?? findSavedClass(saved, { studio, title, weekday: weekdayOf(date), time })?.weekly ?? false;
+  return weekly ?? findSavedClass(saved, { ...named, weekday: weekdayOf(date), time })?.weekly ?? false;
 }
 
 /** The request form's state and its three ways out: publish, save as a draft, save an edit. */
@@ -48,7 +54,7 @@ export function useRequestForm({ name, initial, draft, editing }: FormStart, onD
   const [toldOfChange, setToldOfChange] = useState(false);
 
   const localityOf = (groupId: string) => editing ?? groupLocality(groupId);
-  const { form, id, handleSend, forget, startOver } = useClassForm({
+  const { form, id, opening, handleSend, forget, startOver } = useClassForm({
     name,
     initial,
     rulesFor: ({ group_id, starts_at }) =>
@@ -90,48 +96,47 @@ export function useRequestForm({ name, initial, draft, editing }: FormStart, onD
     if (!outcome.ok) toast(`The request was sent, but not kept in My classes. ${outcome.message}`);
   }
 
+  /** Only what was typed on this visit changes a studio: an old draft or form must not bring its code back. */
+  const typedForStudio = (fields: RequestFields): StudioDetails =>
+    Object.fromEntries(
+      STUDIO_FIELDS.filter((name) => fields[name] && fields[name] !== opening[name].trim()).map((name) => [
+        name,
+        fields[name],
+      ]),
+    );
+
   const publish = handleSend(async (fields) => {
     const values = form.getValues();
     const { sos } = values;
-    if (
-      !(await send(
-        publishing.run({ ...toWire(fields), request_id, sos }),
-        sos ? 'Posted as SOS' : 'Request posted',
-      ))
-    )
-      return;
+    const sending = publishing.run({ ...toWire(fields), request_id, sos });
+    if (!(await send(sending, sos ? 'Posted as SOS' : 'Request posted'))) return;
     if (sos) device.haptics.warning();
-    // A draft from before the studio's last change must not bring its old door code back.
-    const outdated = draft && draft.updated_at < (findStudio(saved.studios, fields.studio)?.updated_at ?? 0);
-    const typed = outdated && { address: null, door_code: null, ...onlyChanged(fields, initial, values) };
-    const slot = weeklySlotOf(fields.starts_at, localityOf(fields.group_id).timezone);
-    await remember(
-      toSaved(
-        { ...fields, ...typed, ...slot, weekly: isWeekly(values, saved) },
-        saved,
-        () => device.newId(),
-        clock.now(),
-      ),
-    );
+    const { timezone, currency } = localityOf(fields.group_id);
+    const slot = { ...weeklySlotOf(fields.starts_at, timezone), weekly: isWeekly(values, saved) };
+    const details = { ...fields, ...slot, currency, typed: typedForStudio(fields) };
+    await remember(toSaved(details, saved, () => device.newId(), clock.now()));
   });
 
   const saveChanges = handleSend(async (fields) => {
     const changes = onlyChanged(toWire(fields), initial, form.getValues());
     const revision = (toldOfChange ? latest : editing)?.revision ?? 0;
     if (!(await send(changing.run({ ...changes, request_id, revision }), 'Changes saved'))) return;
-    const studio = findStudio(saved.studios, fields.studio);
-    if (studio && (changes.door_code ?? changes.address))
-      await remember({ studio: withDetails(studio, changes, clock.now()) });
+    const studio = findStudio(saved.studios, fields);
+    const typed = typedForStudio(fields);
+    if (studio && Object.keys(typed).length > 0)
+      await remember({ studio: { ...studio, ...typed, updated_at: clock.now() } });
   });
 
   async function saveDraft() {
     const values = form.getValues();
-    const { data, error } = draftFormInput(localityOf(values.group_id)).safeParse(values);
+    const locality = localityOf(values.group_id);
+    const { data, error } = draftFormInput(locality).safeParse(values);
     form.clearErrors();
-    if (error)
-      return showFaults(Object.fromEntries(error.issues.map(({ path, message }) => [String(path), message])));
-    const starts_at = data.starts_at === null ? null : new Date(data.starts_at).toISOString();
-    return send(drafting.run({ ...data, starts_at, request_id }), 'Draft saved');
+    if (error) return showFaults(faultsOf(error));
+    const { starts_at } = data;
+    const start =
+      starts_at === null ? { starts_at, partial_start: values.starts_at || null } : toWire({ starts_at });
+    return send(drafting.run({ ...data, ...start, currency: locality.currency, request_id }), 'Draft saved');
   }
 
   return {

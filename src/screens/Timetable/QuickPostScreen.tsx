@@ -7,6 +7,7 @@ import {
   occurrencesBetween,
 } from '../../../domain/timetable/occurrences';
 import { Button, List, Row, Screen } from '../../components/common';
+import { sectionsByDate } from '../../components/days';
 import { listState } from '../../components/listState';
 import type { ScreenProps } from '../../routes';
 import {
@@ -19,7 +20,6 @@ import {
 } from '../../store';
 import { OccurrenceCard } from './OccurrenceCard';
 import { QuickPostSheet } from './QuickPostSheet';
-import { sectionsByDate } from './sectionsByDate';
 
 const DAYS_SHOWN = 14;
 

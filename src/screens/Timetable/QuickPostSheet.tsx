@@ -102,6 +102,13 @@ export function QuickPostSheet({ chosen, onClose, onPosted }: Props) {
           message={`${describeSkippedTime(date, timezone)} Set another in the full form.`}
         />
       )}
+      {details.pay_minor !== taught.pay_minor && (
+        <Remark
+          icon="money"
+          tone="attention"
+          text={`The group now pays in ${currency}, so the saved pay is left out. Name it in the full form.`}
+        />
+      )}
       <HandoffCard handoff={details} />
       {picking && (
         <WallClockPicker

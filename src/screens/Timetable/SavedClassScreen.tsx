@@ -2,7 +2,13 @@ import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { FIELD_LABELS } from '../../../domain/requests/fields';
 import { classFormInput, joinStart, openingText, splitStart } from '../../../domain/requests/form';
-import { detailsOf, findSavedClass, toSaved, weeklySlotOf } from '../../../domain/timetable/saving';
+import {
+  detailsOf,
+  findSavedClass,
+  STUDIO_FIELDS,
+  toSaved,
+  weeklySlotOf,
+} from '../../../domain/timetable/saving';
 import { DeleteButton } from '../../components/ActionButton';
 import { ClassFields } from '../../components/classForm/ClassFields';
 import { FaultsNotice, RestoredNotice } from '../../components/classForm/notices';
@@ -58,7 +64,11 @@ export function SavedClassScreen({ route, navigation }: ScreenProps<'SavedClass'
 
   const [taught] = useState(() => classes.find((each) => each.id === route.params?.id));
   const [initial] = useState(() => ({
-    ...openingText(taught ? detailsOf(taught) : {}, groups, localityOf(taught?.group_id)),
+    ...openingText(
+      taught ? { ...detailsOf(taught), currency: taught.currency } : {},
+      groups,
+      localityOf(taught?.group_id),
+    ),
     starts_at: joinStart(sampleDate(taught?.weekday ?? 1), taught?.time ?? ''),
     weekly: taught?.weekly ?? true,
     sos: false,
@@ -77,7 +87,10 @@ export function SavedClassScreen({ route, navigation }: ScreenProps<'SavedClass'
   }
 
   const save = handleSend(async (fields) => {
+    const edited = STUDIO_FIELDS.filter((name) => form.getValues(name) !== initial[name]);
     const details = {
+      currency,
+      typed: Object.fromEntries(edited.map((name) => [name, fields[name]])),
       ...fields,
       ...weeklySlotOf(fields.starts_at, 'UTC'),
       id,

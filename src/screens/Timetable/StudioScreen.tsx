@@ -34,10 +34,12 @@ export function StudioScreen({ route }: ScreenProps<'Studio'>) {
   const leave = useLeaveGuard(formState.isDirty);
 
   const save = handleSubmit(async ({ studio: name, ...details }) => {
-    const namesake = findStudio(studios, name);
+    if (!studio) return setError('studio', { message: 'This studio was deleted.' });
+    const namesake = findStudio(studios, { group_id: studio.group_id, studio: name });
     if (namesake && namesake.id !== id)
-      return setError('studio', { message: 'Another of your studios has that name.' });
-    if ((await saveStudio.run({ studio: { id, name, ...details, updated_at: clock.now() } })).ok) leave();
+      return setError('studio', { message: 'Another studio in this group has that name.' });
+    if ((await saveStudio.run({ studio: { ...studio, name, ...details, updated_at: clock.now() } })).ok)
+      leave();
   });
 
   return (

@@ -9,6 +9,7 @@ import { isTimed } from '../../../domain/timetable/occurrences';
 import { AwayCard } from '../../components/AwayCard';
 import { dotted } from '../../components/ClassSummary';
 import { Card, CheckRow, type HelpTopic, List, Screen, useToast } from '../../components/common';
+import { sectionsByDate } from '../../components/days';
 import { listState } from '../../components/listState';
 import { MonthGrid } from '../../components/MonthGrid';
 import { Remark } from '../../components/Remark';
@@ -23,7 +24,6 @@ import {
   useReader,
   useRetry,
 } from '../../store';
-import { sectionsByDate } from './sectionsByDate';
 import { type TimeOffRow, useTimeOff } from './useTimeOff';
 
 const HELP: HelpTopic[] = [

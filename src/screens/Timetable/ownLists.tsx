@@ -3,15 +3,16 @@ import type { ReactNode } from 'react';
 import { groupBy } from '../../../domain/lists';
 import type { ClassRequest } from '../../../domain/model/requests';
 import type { Studio } from '../../../domain/model/timetable';
-import { countClasses } from '../../../domain/text';
 import type { OwnClass } from '../../../domain/timetable/occurrences';
 import { ClassCard } from '../../components/ClassCard';
 import { ClassSummary, dotted } from '../../components/ClassSummary';
 import { type ButtonProps, Card, LinkRow, List, Text } from '../../components/common';
+import { classSection } from '../../components/days';
 import { listState } from '../../components/listState';
 import { Remark } from '../../components/Remark';
 import { formatWallTime } from '../../components/WallClockPicker';
 import {
+  selectGroups,
   selectOwnClasses,
   selectSaved,
   selectTimetableStatus,
@@ -61,12 +62,7 @@ export function SavedClassList({ header, add }: Props) {
     <List
       {...useTimetableState()}
       header={header}
-      sections={[...days].map(([title, data]) => ({
-        key: title,
-        title,
-        count: countClasses(data.length),
-        data,
-      }))}
+      sections={[...days].map(([title, data]) => classSection(title, data))}
       keyOf={idOf}
       renderItem={(taught: OwnClass) => <OwnClassCard taught={taught} />}
       empty={{
@@ -83,12 +79,17 @@ export function SavedClassList({ header, add }: Props) {
 export function StudioList({ header, add }: Props) {
   const navigation = useNavigation();
   const { studios } = useAppSelector(selectSaved);
-  const row = ({ id, name, address, door_code }: Studio) => (
+  const groups = useAppSelector(selectGroups);
+  const row = ({ id, group_id, name, address, door_code }: Studio) => (
     <Card rows>
       <LinkRow
         icon="place"
         label={name}
-        detail={`${address ?? 'No address'}\n${door_code ? 'Door code saved' : 'No door code'}`}
+        detail={[
+          groups.find((group) => group.id === group_id)?.name ?? 'A group that you have left',
+          address ?? 'No address',
+          door_code ? 'Door code saved' : 'No door code',
+        ].join('\n')}
         onPress={() => navigation.navigate('Studio', { id })}
       />
     </Card>

@@ -19,11 +19,12 @@ export function useUnsentForm<Values>(name: string, schema: z.ZodType<Values>) {
     const kept = selectUnsentForms(store.getState()).find((form) => form.key === key);
     return {
       restored: schema.safeParse(kept?.values).data,
-      keep: (values: Values, groupId?: string | null) => {
+      /** It is dropped with its group, or once a request with the id `becomes` turns up. */
+      keep: (values: Values, groupId?: string | null, becomes?: string) => {
         if (selectUid(store.getState()) !== author) return;
         // The store freezes what it is given, and a form goes on changing its own values.
         const copy: unknown = JSON.parse(JSON.stringify(values));
-        store.dispatch(listsPut([[key, [{ key, groupId, keptAt: clock.now(), values: copy }]]]));
+        store.dispatch(listsPut([[key, [{ key, groupId, becomes, keptAt: clock.now(), values: copy }]]]));
       },
       discard: () => void store.dispatch(listsDropped([key])),
     };

@@ -71,12 +71,13 @@ export const selectStandingSources = createSelector(
 
 const UNSENT_FORM_LIFE = 14 * DAY;
 
-/** An unsent form may hold a door code, so it goes with its group, or once it has been abandoned. */
+/** An unsent form may hold a door code, so it goes with its group, or once abandoned or sent. */
 const selectUnsentKeys = createListSelector(
-  [allOfKind('unsent'), selectMembershipsByGroup, selectNow],
-  (forms, mine, now) =>
+  [allOfKind('unsent'), selectMembershipsByGroup, selectNow, allOfKind('posted'), allOfKind('drafts')],
+  (forms, mine, now, posted, drafts) =>
     forms
       .filter(({ groupId, keptAt }) => (!groupId || mine.has(groupId)) && now < keptAt + UNSENT_FORM_LIFE)
+      .filter(({ becomes }) => ![...posted, ...drafts].some(({ id }) => id === becomes))
       .map(({ key }) => key),
 );
 
