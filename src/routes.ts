@@ -56,8 +56,8 @@ export type StackRoutes = {
   // Settings
   Settings: undefined;
   Profile: undefined;
-  Password: undefined;
-  NewPassword: undefined;
+  Password: { code?: string } | undefined;
+  NewPassword: { code?: string } | undefined;
   AlertSettings: undefined;
   Privacy: undefined;
   DeleteAccount: undefined;

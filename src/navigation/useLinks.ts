@@ -5,7 +5,7 @@ import * as z from 'zod';
 import { useToast } from '../components/common';
 import type { StackRoutes } from '../routes';
 import { useServices } from '../services';
-import { selectStage, useAppSelector } from '../store';
+import { selectAccount, selectStage, useAppSelector } from '../store';
 import { reportFailure } from '../store/report';
 
 const paths = {
@@ -37,6 +37,7 @@ const pathOf = (url: string) => url.replace(/^(https?:\/\/[^/]+|[\w.+-]+:\/\/)/,
 export function useLinks(navigator: NavigationContainerRef<StackRoutes>, mounted: boolean) {
   const { notifications } = useServices().device;
   const stage = useAppSelector(selectStage);
+  const ownEmail = useAppSelector(selectAccount)?.email;
   const toast = useToast();
   const [target, setTarget] = useState<Target>();
   const [signIn, setSignIn] = useState<z.infer<typeof mailedCode>>();
@@ -68,10 +69,14 @@ export function useLinks(navigator: NavigationContainerRef<StackRoutes>, mounted
   useEffect(() => {
     if (!mounted || !signIn || stage === 'starting') return;
     setSignIn(undefined);
+    const screen = navigator.getCurrentRoute()?.name;
     if (stage === 'signedOut') navigator.navigate('EnterCode', signIn, { merge: true });
     else if (stage === 'unproven') navigator.navigate('ProveAddress', signIn);
-    else toast('You are already signed in. Sign out first to use another account.');
-  }, [mounted, navigator, signIn, stage, toast]);
+    else if (signIn.email !== ownEmail) toast('That link is for another account. Sign out first to use it.');
+    else if (screen === 'Password' || screen === 'NewPassword')
+      navigator.navigate(screen, { code: signIn.code });
+    else toast('You are already signed in.');
+  }, [mounted, navigator, ownEmail, signIn, stage, toast]);
 
   return openPath;
 }

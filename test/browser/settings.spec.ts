@@ -42,7 +42,7 @@ test('the profile takes a phone number as people write it', async ({ cast, open 
   });
 });
 
-test('the password changes with the current one, or with a code', async ({ cast, open }) => {
+test('the password changes with the current one, or with the mailed link', async ({ cast, open }) => {
   const ana = await cast.person('Ana');
   const page = await openSettings(open(ana), 'Password');
   await fill(page, { 'Current password': 'a wrong guess', 'New password': 'the second one' });
@@ -54,8 +54,15 @@ test('the password changes with the current one, or with a code', async ({ cast,
 
   await tap(page, 'Password');
   await tap(page, 'Forgot it, or never had one?');
-  await fill(page, { Code: await codeMailedTo(ana.email) });
-  await answer(page, 'Continue');
+  // A browser would reload for the link, so it comes the other way that a running app gets one.
+  const path = `sign-in?${new URLSearchParams({ email: ana.email, code: await codeMailedTo(ana.email) })}`;
+  await page.evaluate((link) => understudy.tapNotification(link), {
+    id: 'link',
+    title: '',
+    body: '',
+    urgent: false,
+    path,
+  });
   await sees(page, 'the old password is not needed');
   await fill(page, { 'New password': 'the third one' });
   await tap(page, 'Save password');

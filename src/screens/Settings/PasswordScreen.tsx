@@ -9,10 +9,11 @@ import { CodeForm } from '../../components/CodeForm';
 import { Banner, Button, Column, Screen, Sheet, TextField, useToast } from '../../components/common';
 import { currentPasswordField, newPasswordField } from '../../components/credentialFields';
 import { Submit } from '../../components/Submit';
+import type { ScreenProps } from '../../routes';
 import { selectAccount, useAction, useAppSelector } from '../../store';
 
-function ChoosePassword({ justProven }: { justProven: boolean }) {
-  const navigation = useNavigation();
+function ChoosePassword({ justProven, code }: { justProven: boolean; code?: string }) {
+  const navigation = useNavigation<ScreenProps<'Password'>['navigation']>();
   const email = useAppSelector(selectAccount)?.email ?? '';
   const save = useAction('setPassword');
   const toast = useToast();
@@ -35,6 +36,11 @@ function ChoosePassword({ justProven }: { justProven: boolean }) {
       setError('current', { message: 'That is not your current password.' });
     } else if (outcome.reason === 'sign_in_again') setProven(false);
   });
+
+  function askForCode() {
+    navigation.setParams({ code: undefined });
+    setProving(true);
+  }
 
   function onRedeemed() {
     setProving(false);
@@ -64,19 +70,23 @@ function ChoosePassword({ justProven }: { justProven: boolean }) {
               kind="quiet"
               label="Forgot it, or never had one?"
               disabled={save.offline}
-              onPress={() => setProving(true)}
+              onPress={askForCode}
             />
           )}
         </Column>
       </Column>
       <Sheet title="Confirm it’s you" visible={proving} onClose={() => setProving(false)}>
-        <CodeForm email={email} sendNow onRedeemed={onRedeemed} />
+        <CodeForm email={email} code={code} sendNow onRedeemed={onRedeemed} />
       </Sheet>
     </Screen>
   );
 }
 
-export const PasswordScreen = () => <ChoosePassword justProven={false} />;
+export const PasswordScreen = ({ route }: ScreenProps<'Password'>) => (
+  <ChoosePassword code={route.params?.code} justProven={false} />
+);
 
 /** Follows signing in by code after "Forgot your password?". */
-export const NewPasswordScreen = () => <ChoosePassword justProven />;
+export const NewPasswordScreen = ({ route }: ScreenProps<'NewPassword'>) => (
+  <ChoosePassword code={route.params?.code} justProven />
+);
