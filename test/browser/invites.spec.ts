@@ -107,6 +107,10 @@ test('a sender’s invites are blocked and unblocked, and an invite is declined'
   await cast.invite(ana, group, ben.email);
   const page = await open(ben, { path: '/groups' });
   await tap(page, 'Block or report Ana');
+  await answer(page, 'Report this person');
+  await expect(field(page, 'Reason')).toBeVisible();
+  await answer(page, 'Close');
+  await tap(page, 'Block or report Ana');
   await answer(page, /Block invites from Ana/);
   await sees(page, 'No groups yet');
   await checkScreen(page, 'groups-empty');

@@ -1,5 +1,6 @@
 import { useContext, useMemo, type ReactElement, type ReactNode } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { space } from '../../theme';
 import { Banner } from './Banner';
 import { ClearanceContext } from './frame';
@@ -26,7 +27,8 @@ interface Props<Item> extends PlaceholderProps {
 /** The body of a `<Screen body="list">`. */
 export function List<Item>(props: Props<Item>) {
   const { items, sections, keyOf, renderItem, header, footer, empty, loading, error, onRetry } = props;
-  const paddingBottom = useContext(ClearanceContext);
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const paddingBottom = useContext(ClearanceContext) + keyboardHeight;
   const shown = useMemo(
     () => (sections ?? [{ key: 'all', data: items ?? [] }]).filter(({ data }) => data.length > 0),
     [sections, items],

@@ -1,9 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { NavigationContext, useIsFocused } from '@react-navigation/native';
+import { useContext, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { space } from '../../theme';
 import { IconButton } from './Button';
-import { FeedbackOutlet } from './feedback';
 import { Column, Row } from './layout';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
@@ -18,25 +17,28 @@ interface Props {
 }
 
 export function Sheet({ title, visible = true, onClose, children, footer }: Props) {
+  const navigation = useContext(NavigationContext);
   // A link can open another screen over this one, and the sheet must not cover that.
   const focused = useIsFocused();
   if (!visible || !focused) return null;
   return (
-    <Overlay label={title} placement="bottom" onClose={onClose} above={<FeedbackOutlet overSheet />}>
-      <Row style={styles.header}>
-        <Text variant="title" headingLevel={2} grow>
-          {title}
-        </Text>
-        <IconButton icon="close" label="Close" onPress={onClose} />
-      </Row>
-      <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        {children}
-      </ScrollView>
-      {footer ? (
-        <Column gap="sm" style={styles.footer}>
-          {footer}
-        </Column>
-      ) : null}
+    <Overlay label={title} placement="bottom" onClose={onClose}>
+      <NavigationContext value={navigation}>
+        <Row style={styles.header}>
+          <Text variant="title" headingLevel={2} grow>
+            {title}
+          </Text>
+          <IconButton icon="close" label="Close" onPress={onClose} />
+        </Row>
+        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+        {footer ? (
+          <Column gap="sm" style={styles.footer}>
+            {footer}
+          </Column>
+        ) : null}
+      </NavigationContext>
     </Overlay>
   );
 }

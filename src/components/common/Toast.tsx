@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { floatingShadow, radius, space, useTheme } from '../../theme';
 import { ADD_BUTTON_SIZE, TAB_BAR_HEIGHT, tabBarOffset } from './frame';
@@ -26,6 +27,7 @@ export function Toast({ notice, atTop, onDone }: Props) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const bottom = tabBarOffset(insets.bottom) + TAB_BAR_HEIGHT + ADD_BUTTON_SIZE + space.xl;
+  const typing = useKeyboardState((keyboard) => keyboard.isVisible);
   const ink = { color: colors.background };
   useAnnouncement(notice?.message);
   useEffect(() => {
@@ -39,7 +41,7 @@ export function Toast({ notice, atTop, onDone }: Props) {
     notice?.action?.onPress();
   };
   return (
-    <View role="status" style={[styles.slot, atTop ? { top: insets.top + space.sm } : { bottom }]}>
+    <View role="status" style={[styles.slot, atTop || typing ? { top: insets.top + space.sm } : { bottom }]}>
       {notice && (
         <Row style={[styles.toast, { backgroundColor: colors.text }]}>
           <View style={styles.message}>

@@ -85,7 +85,12 @@ export function Chips<Value>({
   );
   if (!scroll) return chips;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.line}>
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.line}
+    >
       {chips}
     </ScrollView>
   );

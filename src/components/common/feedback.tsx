@@ -1,22 +1,16 @@
-import { createContext, useContext, useId, useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
+import { createContext, useContext, useMemo, useState, type ReactNode } from 'react';
 import { ConfirmDialog, type Question } from './ConfirmDialog';
+import { SetLayersContext, type Layer } from './Overlay';
+import { OverlayHost } from './OverlayHost';
 import { Toast, type Notice } from './Toast';
 
 interface Controls {
   toast: (message: string, action?: Notice['action']) => void;
   confirm: (question: Question) => Promise<boolean>;
   clearToast: () => void;
-  addOutlet: (id: string) => () => void;
-}
-
-interface Showing {
-  notice?: Notice;
-  asking?: { question: Question; onAnswer: (yes: boolean) => void };
-  outlet?: string;
 }
 
 const ControlsContext = createContext<Controls | null>(null);
-const ShowingContext = createContext<Showing>({});
 
 function useControls() {
   const controls = useContext(ControlsContext);
@@ -32,8 +26,9 @@ export const useConfirm = () => useControls().confirm;
 
 export function FeedbackProvider({ children }: { children: ReactNode }) {
   const [notice, setNotice] = useState<Notice>();
-  const [asking, setAsking] = useState<Showing['asking']>();
-  const [outlets, setOutlets] = useState<string[]>([]);
+  // Kept as an element: rendered afresh at each change of layers, it would change them again.
+  const [asking, setAsking] = useState<ReactNode>();
+  const [layers, setLayers] = useState<Layer[]>([]);
 
   const controls = useMemo<Controls>(
     () => ({
@@ -45,37 +40,21 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
             setAsking(undefined);
             resolve(yes);
           };
-          setAsking({ question, onAnswer });
+          setAsking(<ConfirmDialog question={question} onAnswer={onAnswer} />);
         }),
-      addOutlet: (id) => {
-        setOutlets((ids) => [...ids, id]);
-        return () => setOutlets((ids) => ids.filter((other) => other !== id));
-      },
     }),
     [],
   );
 
+  const top = layers.at(-1);
+  const toast = <Toast notice={notice} atTop={top !== undefined} onDone={controls.clearToast} />;
   return (
     <ControlsContext value={controls}>
-      <ShowingContext value={{ notice, asking, outlet: outlets.at(-1) }}>
+      <SetLayersContext value={setLayers}>
         {children}
-        <FeedbackOutlet />
-      </ShowingContext>
+        {asking}
+        {top ? <OverlayHost layers={layers} top={top} toast={toast} /> : toast}
+      </SetLayersContext>
     </ControlsContext>
-  );
-}
-
-/** Only the newest outlet draws. An open sheet has its own, since iOS shows nothing else above a modal. */
-export function FeedbackOutlet({ overSheet }: { overSheet?: boolean }) {
-  const id = useId();
-  const { addOutlet, clearToast } = useControls();
-  const { notice, asking, outlet } = useContext(ShowingContext);
-  useLayoutEffect(() => addOutlet(id), [addOutlet, id]);
-  if (outlet !== id) return null;
-  return (
-    <>
-      <Toast notice={notice} atTop={overSheet} onDone={clearToast} />
-      {asking && <ConfirmDialog {...asking} />}
-    </>
   );
 }

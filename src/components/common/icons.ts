@@ -20,7 +20,6 @@ import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
 import { CopyIcon } from 'phosphor-react-native/src/icons/Copy';
 import { CrownIcon } from 'phosphor-react-native/src/icons/Crown';
-import { DoorOpenIcon } from 'phosphor-react-native/src/icons/DoorOpen';
 import { DotsThreeVerticalIcon } from 'phosphor-react-native/src/icons/DotsThreeVertical';
 import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
 import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
@@ -37,13 +36,11 @@ import { HouseIcon } from 'phosphor-react-native/src/icons/House';
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { KanbanIcon } from 'phosphor-react-native/src/icons/Kanban';
 import { KeyIcon } from 'phosphor-react-native/src/icons/Key';
-import { ListBulletsIcon } from 'phosphor-react-native/src/icons/ListBullets';
 import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { MegaphoneIcon } from 'phosphor-react-native/src/icons/Megaphone';
 import { MoneyIcon } from 'phosphor-react-native/src/icons/Money';
-import { MusicNotesIcon } from 'phosphor-react-native/src/icons/MusicNotes';
 import { NotePencilIcon } from 'phosphor-react-native/src/icons/NotePencil';
 import { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTilt';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
@@ -90,7 +87,6 @@ export const icons = {
   covered: CheckCircleIcon,
   dashboard: HouseIcon,
   delete: TrashIcon,
-  door: DoorOpenIcon,
   down: CaretDownIcon,
   draft: NotePencilIcon,
   edit: PencilSimpleIcon,
@@ -108,13 +104,11 @@ export const icons = {
   info: InfoIcon,
   invite: UserPlusIcon,
   key: KeyIcon,
-  list: ListBulletsIcon,
   lock: LockSimpleIcon,
   mail: EnvelopeSimpleIcon,
   message: ChatTextIcon,
   money: MoneyIcon,
   more: DotsThreeVerticalIcon,
-  music: MusicNotesIcon,
   next: CaretRightIcon,
   offline: WifiSlashIcon,
   owner: CrownIcon,
