@@ -87,6 +87,7 @@ test('a group with nobody else in it goes with its owner, invites and all', asyn
   const invite_id = await studio.invite('sub', OTHER_GROUP);
   await studio.act('outsider', 'deleteAccount');
   expect(await studio.doc(`groups/${OTHER_GROUP}`)).toBeUndefined();
+  expect(JSON.stringify(await studio.all('events'))).not.toContain(OTHER_GROUP);
   expect(await studio.attempt('sub', 'answerInvite', { invite_id, accept: true })).toBe('invite_not_found');
 });
 

@@ -19,6 +19,7 @@ import { quotas } from '../data/quotas';
 import { deleteEach, list, readAll, transact, writeEach } from '../data/reading';
 import { clearGroup } from '../groups/aftermath';
 import { dissolve, dropMember, makeOwner } from '../groups/members';
+import { events } from '../outbox/events';
 import { applyToEach } from '../requests/changing';
 import type { Server } from '../server';
 import { copyName } from './copies';
@@ -45,7 +46,9 @@ async function leaveGroup(server: Server, groupId: string, userId: string) {
     dropMember(db, tx, member);
     return null;
   });
-  if (dissolved) await clearGroup(server, groupId);
+  if (!dissolved) return;
+  await clearGroup(server, groupId);
+  await events(db).doc(dissolved.id).delete();
 }
 
 /** Erases an account. Every step is safe to repeat, and the sign-in goes last, so a retry can finish it. */
