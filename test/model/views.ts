@@ -46,7 +46,7 @@ export function viewOfModel(world) {
     requests: keyed(requests, requestView),
     covers: covers.map(coverLine).sort(),
     acks: covers
-      .filter(({ status }) => status === 'completed')
+      .filter(({ status, user_id }) => status === 'completed' && world.people.includes(user_id))
       .map(ackLine)
       .sort(),
     tallies: requests
