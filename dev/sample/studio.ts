@@ -8,14 +8,13 @@ import { createCast, type Person } from './cast';
 import { SAMPLE_PEOPLE, type SampleId } from './people';
 import { CLASSES, STUDIOS, type WeeklyClass } from './timetable';
 
-const WEEKS_OF_HISTORY = 16;
 const timetable: WeeklyClass[] = Object.values(CLASSES);
 
 /** People and groups, on a clock that starts months back so that their history can really happen. */
-async function openStudio() {
+async function openStudio(pastWeeks: number) {
   const today = Date.now();
   const zone = Intl.DateTimeFormat().resolvedOptions().timeZone;
-  const clock = { now: today - (WEEKS_OF_HISTORY + 2) * 7 * DAY };
+  const clock = { now: today - (pastWeeks + 2) * 7 * DAY };
   const recent = () => clock.now > today - 2 * HOUR;
   const server = recordingServer({
     now: async () => clock.now,
@@ -62,7 +61,7 @@ async function openStudio() {
     clock.now = Math.max(clock.now, time);
   }
 
-  return { ...cast, db: server.db, today, zone, clock, people, groups, startOf, post, skipTo };
+  return { ...cast, db: server.db, pastWeeks, today, zone, clock, people, groups, startOf, post, skipTo };
 }
 type Studio = Awaited<ReturnType<typeof openStudio>>;
 
@@ -97,8 +96,8 @@ async function saveTimetables({ db, groups, today, zone, startOf }: Studio) {
 }
 
 /** About every other class needed cover, and nearly all found it. */
-async function liveThePast({ people, today, clock, startOf, post, claim, skipTo }: Studio) {
-  const past = Array.from({ length: WEEKS_OF_HISTORY }, (_, index) => index - WEEKS_OF_HISTORY)
+async function liveThePast({ people, pastWeeks, today, clock, startOf, post, claim, skipTo }: Studio) {
+  const past = Array.from({ length: pastWeeks }, (_, index) => index - pastWeeks)
     .flatMap((week) => timetable.map((weekly) => ({ weekly, week, start: startOf(weekly, week) })))
     .filter(({ start, week }, index) => ((index - week) % 2 === 0 || week === -1) && start < today - DAY)
     .sort((a, b) => a.start - b.start);
@@ -160,7 +159,7 @@ async function planTheWeek({ people, groups, today, act, invite, post, claim, sk
   await skipTo(today);
 }
 
-export async function loadSampleStudio(): Promise<void> {
-  const studio = await openStudio();
+export async function loadSampleStudio(pastWeeks = 16): Promise<void> {
+  const studio = await openStudio(pastWeeks);
   for (const step of [saveTimetables, liveThePast, tidyUp, planTheWeek]) await step(studio);
 }

@@ -1,5 +1,4 @@
 import { loadSampleStudio } from '../../dev/sample/studio';
-import { withoutTriggers } from '../../dev/launcher/emulators';
 import { checkScreen, codeMailedTo, expect, phoneOf, test } from '../support/browser';
 import { dateIn, DAY } from '../../domain/time';
 import { fill, openTab, sees, tap } from './steps';
@@ -10,7 +9,7 @@ test(
   'the panel shows the sample studio, moves time and switches the phone',
   { tag: '@alone' },
   async ({ open, backend }) => {
-    await withoutTriggers(loadSampleStudio);
+    await loadSampleStudio(1);
     await backend.advance(0);
     const page = await open(null, { ...withPanel, viewport: { width: 1100, height: 880 } });
     const panel = page.getByRole('complementary', { name: 'Dev panel' });

@@ -32,7 +32,7 @@ async function serve(shift: number, ...flags: string[]) {
 async function serverAndNativeSuites() {
   const [{ env, stop }] = await Promise.all([
     serve(20, '--backend-only', '--concurrent'),
-    runSuite('jest', ['--maxWorkers=2']),
+    runSuite('jest', ['--maxWorkers=2', '--silent']),
   ]);
   await runSuite(
     'vitest',
