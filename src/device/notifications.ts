@@ -91,7 +91,10 @@ export function createNotifications(): DeviceNotifications {
     async register() {
       // Android shows its prompt only once a channel exists.
       await createChannels();
-      const permission = toPermission(await Notifications.requestPermissionsAsync());
+      const current = await Notifications.getPermissionsAsync();
+      // On Android even a request with nothing to ask pauses and resumes the app, which registers again.
+      const unanswered = toPermission(current) === 'undetermined';
+      const permission = toPermission(unanswered ? await Notifications.requestPermissionsAsync() : current);
       return { permission, token: permission === 'granted' ? await systemToken() : null };
     },
 

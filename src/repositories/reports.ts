@@ -11,30 +11,20 @@ import {
 } from 'firebase/firestore';
 import { type Membership, tallySchema } from '../../domain/model/groups';
 import { type PaidMark, paidMarkSchema } from '../../domain/model/people';
-import { type Cover, coverSchema, requestSchema } from '../../domain/model/requests';
+import { type Cover, coverSchema } from '../../domain/model/requests';
 import type { Period } from '../../domain/periods';
 import type { Backend } from './backend';
 import { inTime } from './failures';
+import { requestsSeenBy } from './requests';
 import { queryOf } from './source';
 
 // Every query is bounded by the dates on screen, so years of history cost nothing.
 
-type Admin = Pick<Membership, 'group_id' | 'is_priority'>;
-
 const during = ({ from, to }: Period) => [where('date', '>=', from), where('date', '<=', to)];
 const keyOf = ({ from, to }: Period) => `${from}..${to}`;
 
-function requestsSeenBy({ group_id, is_priority }: Admin, kind: string, constraints: QueryConstraint[]) {
-  const phases = is_priority ? ['all', 'priority'] : ['all'];
-  return queryOf(`${kind}/${phases.join('+')}/${group_id}`, requestSchema, 'requests', [
-    where('group_id', '==', group_id),
-    where('phase', 'in', phases),
-    ...constraints,
-  ]);
-}
-
 /** What the board shows besides the open requests, which the Feed already follows. */
-export const boardFrom = (admin: Admin, date: string) => [
+export const boardFrom = (admin: Membership, date: string) => [
   requestsSeenBy(admin, `board/${date}`, [where('status', '==', 'claimed'), where('date', '>=', date)]),
   requestsSeenBy(admin, `orphans/${date}`, [
     where('status', '==', 'cancelled'),
@@ -43,7 +33,7 @@ export const boardFrom = (admin: Admin, date: string) => [
   ]),
 ];
 
-export const requestsDuring = (admin: Admin, period: Period) =>
+export const requestsDuring = (admin: Membership, period: Period) =>
   requestsSeenBy(admin, `insights/${keyOf(period)}`, during(period));
 
 const coversDuring = (owner: 'group_id' | 'user_id') => (id: string, period: Period) =>

@@ -23,13 +23,14 @@ const inGroup = (kind: string, { group_id }: Member, constraints: QueryConstrain
 const postedBy = (kind: string, member: Member, constraints: QueryConstraint[]) =>
   inGroup(kind, member, [where('poster_id', '==', member.user_id), ...constraints]);
 
-export function openRequestsFor(member: Member) {
+/** The group's requests in the phases that are open to a member. */
+export function requestsSeenBy(member: Member, kind: string, constraints: QueryConstraint[]) {
   const phases = member.is_priority ? ['all', 'priority'] : ['all'];
-  return inGroup(`open/${phases.join('+')}`, member, [
-    where('status', '==', 'open'),
-    where('phase', 'in', phases),
-  ]);
+  return inGroup(`${kind}/${phases.join('+')}`, member, [where('phase', 'in', phases), ...constraints]);
 }
+
+export const openRequestsFor = (member: Member) =>
+  requestsSeenBy(member, 'open', [where('status', '==', 'open')]);
 
 export const requestsClaimedBy = (member: Member) =>
   inGroup('claimed', member, [

@@ -3,7 +3,7 @@ import { formatMonth, monthAt, shiftMonth, wholeMonth } from '../../domain/perio
 import { DAY, instantOf } from '../../domain/time';
 import { sweep } from '../../functions/src/sweep';
 import { checkScreen, expect, phoneOf, pushesTo, server, test, ZONE } from '../support/browser';
-import { answer, button, openGroup, sees, tap } from './steps';
+import { answer, button, isOn, openGroup, sees, tap } from './steps';
 
 const MONTH = shiftMonth(monthAt(Date.now(), ZONE), -1);
 const LAST_DAY = wholeMonth(MONTH).to;
@@ -112,6 +112,12 @@ test.describe('last month’s worked example', () => {
       await phoneOf(page).pickDate(`${MONTH}-${day}`);
     }
     await sees(page, '1 of 2 classes had a substitute');
+    await tap(page, /Cal Reed/);
+    await checkScreen(page, 'insights-dates');
+    await tap(page, /Hatha/);
+    await expect(button(page, /Didn.t happen/)).toBeVisible();
+    await tap(page, 'Back');
+    await isOn(page, 'Insights');
 
     await tap(page, 'Back');
     await tap(page, 'Give and take');

@@ -16,10 +16,14 @@ beforeEach(async () => {
 
 afterEach(() => jest.useRealTimers());
 
-test('only register prompts, and it returns the system’s token', async () => {
-  await notifications.permission();
-  expect(system.ExpoNotificationPermissionsModule.requestPermissionsAsync).not.toHaveBeenCalled();
+test('only register prompts, only until it is answered, and it returns the system’s token', async () => {
+  const prompt = system.ExpoNotificationPermissionsModule.requestPermissionsAsync;
+  prompt.mockImplementationOnce(async () => (tray.answer = ANSWERS.granted));
+  tray.answer = ANSWERS.undetermined;
+  expect(await notifications.permission()).toBe('undetermined');
   expect(await notifications.register()).toEqual({ permission: 'granted', token: 'token-1' });
+  await notifications.register();
+  expect(prompt).toHaveBeenCalledTimes(1);
 });
 
 test('a refusal gives no token', async () => {

@@ -15,7 +15,7 @@ import {
 import { NameCard } from '../../components/NameCard';
 import { useProfileSettings } from '../../components/useProfileSettings';
 import type { ScreenProps } from '../../routes';
-import { InGroup, type GroupView } from './InGroup';
+import { InGroup, type GroupView } from '../../components/InGroup';
 import { RoleBadges } from './RoleBadges';
 import { RemoveButton } from './RemoveButton';
 

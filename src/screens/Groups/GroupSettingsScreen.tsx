@@ -7,7 +7,7 @@ import { SectionHeading, TextField } from '../../components/common';
 import { EditScreen } from '../../components/EditScreen';
 import type { ScreenProps } from '../../routes';
 import { useAction } from '../../store';
-import { InGroup, type GroupView } from './InGroup';
+import { InGroup, type GroupView } from '../../components/InGroup';
 import { TimeZoneField } from './TimeZoneField';
 
 const resolver = zodResolver(ACTIONS.updateGroup.omit({ group_id: true }));

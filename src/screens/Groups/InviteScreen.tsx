@@ -33,7 +33,7 @@ import { Submit } from '../../components/Submit';
 import type { ScreenProps } from '../../routes';
 import { useServices } from '../../services';
 import { useAction, useTask } from '../../store';
-import { InGroup, type GroupView } from './InGroup';
+import { InGroup, type GroupView } from '../../components/InGroup';
 import { useRosterCheck, type Standing } from './useRosterCheck';
 
 const HELP: HelpTopic[] = [

@@ -27,7 +27,7 @@ import { listState } from '../../components/listState';
 import { ReportSheet } from '../../components/ReportSheet';
 import type { ScreenProps } from '../../routes';
 import { useAction, useMembers } from '../../store';
-import { InGroup, type GroupView } from './InGroup';
+import { InGroup, type GroupView } from '../../components/InGroup';
 import { RoleBadges } from './RoleBadges';
 import { RemoveButton } from './RemoveButton';
 

@@ -11,7 +11,7 @@ import { NameCard } from '../../components/NameCard';
 import { listState } from '../../components/listState';
 import type { ScreenProps } from '../../routes';
 import { selectNow, useAppSelector, useGroupInvites, useMembers, useReader } from '../../store';
-import { InGroup, type GroupView } from './InGroup';
+import { InGroup, type GroupView } from '../../components/InGroup';
 import { RoleBadges } from './RoleBadges';
 
 const SEARCH_FROM = 10;

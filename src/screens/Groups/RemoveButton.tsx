@@ -4,7 +4,7 @@ import { formatStart } from '../../../domain/time';
 import { ActionButton } from '../../components/ActionButton';
 import { Banner } from '../../components/common';
 import { useMemberCovers, useReader } from '../../store';
-import type { GroupView } from './InGroup';
+import type { GroupView } from '../../components/InGroup';
 
 /** Removes a member, or leaves, after saying what that does to their classes. */
 export function RemoveButton({ group, me, member }: GroupView & { member: Membership }) {

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { dateIn } from '../../../domain/time';
-import { Banner, type HelpTopic, List, LoadingState, Screen, useToast } from '../../components/common';
+import { type HelpTopic, List, LoadingState, Screen, useToast } from '../../components/common';
+import { NotificationsOffBanner } from '../../components/NotificationsOffBanner';
 import { sectionsByDate } from '../../components/days';
 import { listState } from '../../components/listState';
 import {
@@ -28,22 +29,6 @@ const HELP: HelpTopic[] = [
     body: 'Settings has quiet hours, muted groups and which alerts also come by email. An SOS always gets through.',
   },
 ];
-
-function NotificationsOffBanner({ denied }: { denied: boolean }) {
-  const allow = useAction('allowNotifications');
-  return (
-    <Banner
-      icon="alertOff"
-      title="Notifications are off"
-      message={allow.error ?? 'Turn them on to hear of an SOS or a change to a class you cover.'}
-      action={{
-        label: denied ? 'Open Settings' : 'Turn on notifications',
-        busy: allow.pending,
-        onPress: () => allow.run(),
-      }}
-    />
-  );
-}
 
 export function InboxScreen() {
   const navigation = useNavigation();
@@ -89,7 +74,7 @@ export function InboxScreen() {
         keyOf={(item) => item.id}
         renderItem={(item) => <InboxItem item={item} onOpen={open} />}
         onEndReached={inbox.loadMore}
-        header={permission !== 'granted' && <NotificationsOffBanner denied={permission === 'denied'} />}
+        header={permission !== 'granted' && <NotificationsOffBanner />}
         footer={inbox.loadingMore && <LoadingState />}
         empty={{
           icon: 'inbox',

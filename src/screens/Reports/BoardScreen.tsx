@@ -6,12 +6,12 @@ import { ClassCard } from '../../components/ClassCard';
 import { badgeOf } from '../../components/classLook';
 import { Button, type HelpTopic, List, Screen, SummaryCard } from '../../components/common';
 import { classSection, useDaySections } from '../../components/days';
+import { type GroupView, InGroup } from '../../components/InGroup';
 import { listState } from '../../components/listState';
 import { ReopenButton } from '../../components/posterButtons';
 import { Remark } from '../../components/Remark';
 import type { ScreenProps } from '../../routes';
 import { useBoardRequests, useNow, useOffline } from '../../store';
-import { AdminReport, type ReportProps } from './AdminReport';
 
 const HELP: HelpTopic[] = [
   {
@@ -49,11 +49,11 @@ const BoardCard = memo(function BoardCard({ request }: { request: ClassRequest }
   );
 });
 
-function Board({ title, group, admin }: ReportProps) {
+function Board({ group, me }: GroupView) {
   const navigation = useNavigation();
   const offline = useOffline();
   const now = useNow();
-  const requests = useBoardRequests(admin, group);
+  const requests = useBoardRequests(me, group);
   const { uncovered, flagged, orphaned, covered } = useMemo(
     () => sortBoard(requests.items, now),
     [requests.items, now],
@@ -66,7 +66,7 @@ function Board({ title, group, admin }: ReportProps) {
   const days = useDaySections(covered);
 
   return (
-    <Screen title={title} body="list" help={HELP}>
+    <Screen title="Coverage board" body="list" help={HELP}>
       <List
         {...listState(requests)}
         sections={requests.status === 'ready' ? [...troubled, ...days] : []}
@@ -101,5 +101,7 @@ function Board({ title, group, admin }: ReportProps) {
 }
 
 export const BoardScreen = ({ route }: ScreenProps<'Board'>) => (
-  <AdminReport title="Coverage board" groupId={route.params.groupId} report={Board} />
+  <InGroup groupId={route.params.groupId} adminOnly>
+    {(view) => <Board {...view} />}
+  </InGroup>
 );

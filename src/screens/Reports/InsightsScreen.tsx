@@ -1,28 +1,19 @@
 import { groupBy } from '../../../domain/lists';
-import type { ClassRequest, Cover } from '../../../domain/model/requests';
+import type { ClassRequest } from '../../../domain/model/requests';
 import { formatPeriod, isWithin, type Period, slicesOf } from '../../../domain/periods';
 import { coverage, payrollCsv, taught } from '../../../domain/reports';
 import { countClasses, plural } from '../../../domain/text';
 import { dateIn } from '../../../domain/time';
-import {
-  Card,
-  Column,
-  type HelpTopic,
-  List,
-  Row,
-  Screen,
-  SummaryCard,
-  Text,
-  Tile,
-} from '../../components/common';
+import { Card, type HelpTopic, List, Row, Screen, SummaryCard, Text } from '../../components/common';
 import { Legend } from '../../components/Legend';
+import { type GroupView, InGroup } from '../../components/InGroup';
 import { listState } from '../../components/listState';
 import type { ScreenProps } from '../../routes';
 import { useGroupHistory, useNow } from '../../store';
 import { useTheme } from '../../theme';
-import { AdminReport, type ReportProps } from './AdminReport';
 import { BarChart } from './BarChart';
-import { formatEarnings, formatWait, NO_FIGURE } from './figures';
+import { formatWait, NO_FIGURE } from './figures';
+import { SubstituteCard } from './SubstituteCard';
 import { useCsvFooter } from './useCsvFooter';
 import { usePeriodPicker } from './usePeriodPicker';
 
@@ -40,7 +31,7 @@ const HELP: HelpTopic[] = [
   {
     icon: 'file',
     title: 'Payroll CSV',
-    body: 'One row for each completed cover in the period, sorted by substitute.',
+    body: 'One row for each completed cover in the period, sorted by substitute. Tap a name to check its covers, or to mark one that didn’t happen.',
   },
 ];
 
@@ -76,30 +67,9 @@ function CoverageChart({ requests, period }: { requests: ClassRequest[]; period:
   );
 }
 
-function SubstituteCard({ covers }: { covers: [Cover, ...Cover[]] }) {
-  const [{ user_name }] = covers;
-  const minutes = covers.reduce((sum, cover) => sum + cover.duration_min, 0);
-  return (
-    <Card testID="substitute">
-      <Row gap="md">
-        <Tile name={user_name} />
-        <Column grow gap="none">
-          <Row wrap spread gap="none">
-            <Text variant="strong">{user_name}</Text>
-            <Text variant="strong">{formatEarnings(covers)}</Text>
-          </Row>
-          <Text variant="small" muted>
-            {plural(covers.length, 'cover')} · {minutes} min
-          </Text>
-        </Column>
-      </Row>
-    </Card>
-  );
-}
-
-function Insights({ title, group, admin }: ReportProps) {
+function Insights({ group, me }: GroupView) {
   const { period, picker } = usePeriodPicker(dateIn(useNow(), group.timezone));
-  const history = useGroupHistory(admin, period);
+  const history = useGroupHistory(me, period);
   const { requests, covers } = history.status === 'ready' ? history : { requests: [], covers: [] };
   const { covered, uncovered, share, medianWait } = coverage(requests);
   const substitutes = [...groupBy(taught(covers), (cover) => cover.user_id).values()].sort(
@@ -113,7 +83,7 @@ function Insights({ title, group, admin }: ReportProps) {
   });
 
   return (
-    <Screen title={title} body="list" help={HELP} {...footer}>
+    <Screen title="Insights" body="list" help={HELP} {...footer}>
       <List
         {...listState(history)}
         sections={[
@@ -162,5 +132,7 @@ function Insights({ title, group, admin }: ReportProps) {
 }
 
 export const InsightsScreen = ({ route }: ScreenProps<'Insights'>) => (
-  <AdminReport title="Insights" groupId={route.params.groupId} report={Insights} />
+  <InGroup groupId={route.params.groupId} adminOnly>
+    {(view) => <Insights {...view} />}
+  </InGroup>
 );

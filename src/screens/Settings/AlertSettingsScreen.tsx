@@ -12,33 +12,16 @@ import {
   SwitchRow,
   Text,
 } from '../../components/common';
+import { NotificationsOffBanner } from '../../components/NotificationsOffBanner';
 import { useProfileSettings } from '../../components/useProfileSettings';
 import { WallClockField } from '../../components/WallClockPicker';
-import { selectDevice, selectGroups, useAction, useAppSelector } from '../../store';
+import { selectGroups, useAppSelector } from '../../store';
 
 const USUAL_QUIET_HOURS = { from: '22:00', until: '07:00' };
 const QUIET_ENDS = [
   ['from', 'From'],
   ['until', 'Until'],
 ] as const;
-
-function PermissionBanner() {
-  const { notifications } = useAppSelector(selectDevice);
-  const allow = useAction('allowNotifications');
-  if (notifications === null || notifications === 'granted') return null;
-  return (
-    <Banner
-      tone="attention"
-      icon="alertOff"
-      title="Notifications are off on this phone"
-      message={allow.error ?? 'Alerts still reach your Inbox and your email.'}
-      action={{
-        label: notifications === 'denied' ? 'Open Settings' : 'Turn on notifications',
-        onPress: () => allow.run(),
-      }}
-    />
-  );
-}
 
 export function AlertSettingsScreen() {
   const groups = useAppSelector(selectGroups);
@@ -48,7 +31,7 @@ export function AlertSettingsScreen() {
 
   return (
     <Screen title="Alerts">
-      <PermissionBanner />
+      <NotificationsOffBanner />
       <Text muted>
         {offline
           ? 'Connect to make changes'

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import type { Group, Membership } from '../../../domain/model/groups';
-import { REFUSALS } from '../../../domain/refusals';
-import { EmptyState, LoadingState, Screen } from '../../components/common';
-import { selectGroup, selectGroupsStatus, selectMembership, useAppSelector } from '../../store';
+import type { Group, Membership } from '../../domain/model/groups';
+import { REFUSALS } from '../../domain/refusals';
+import { EmptyState, LoadingState, Screen } from './common';
+import { selectGroup, selectGroupsStatus, selectMembership, useAppSelector } from '../store';
 
 export interface GroupView {
   group: Group;
