@@ -36,10 +36,10 @@ const HELP: HelpTopic[] = [
 ];
 
 function CoverageChart({ requests, period }: { requests: ClassRequest[]; period: Period }) {
-  const { tones } = useTheme();
+  const { colors, dark, tones } = useTheme();
   // One is dark and one light, so that they differ without their hues.
   const met = { label: 'Covered', color: tones.covered.mark };
-  const missed = { label: 'Not covered', color: tones.attention.border };
+  const missed = { label: 'Not covered', color: dark ? colors.outline : tones.attention.border };
   const { unit, slices } = slicesOf(period);
   const bars = slices.map((slice) => {
     const { covered, uncovered } = coverage(requests.filter(({ date }) => isWithin(date, slice)));
