@@ -16,10 +16,9 @@ import {
   selectFigures,
   selectMemberships,
   selectMyClasses,
+  selectNothingSaved,
   selectNow,
   selectProfile,
-  selectSavedClasses,
-  selectTimetableStatus,
   useAppSelector,
   useReader,
   useRetry,
@@ -71,9 +70,7 @@ export function DashboardScreen() {
   const status = useAppSelector(selectDashboardStatus);
   const retry = useRetry();
   const noClasses = useAppSelector((state) => selectMyClasses(state).length === 0);
-  const nothingSaved = useAppSelector(
-    (state) => selectTimetableStatus(state) === 'ready' && selectSavedClasses(state).length === 0,
-  );
+  const nothingSaved = useAppSelector(selectNothingSaved);
   const alone = useAppSelector((state) => selectMemberships(state).length === 0);
 
   const post = () => (nothingSaved ? navigation.navigate('RequestForm') : navigation.navigate('QuickPost'));

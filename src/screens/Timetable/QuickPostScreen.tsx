@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { dateIn, shiftDate } from '../../../domain/time';
 import {
   isPostable,
@@ -11,6 +11,7 @@ import { sectionsByDate } from '../../components/days';
 import { listState } from '../../components/listState';
 import type { ScreenProps } from '../../routes';
 import {
+  selectNothingSaved,
   selectOwnClasses,
   selectTimetableStatus,
   useAppSelector,
@@ -29,6 +30,12 @@ export function QuickPostScreen({ navigation }: ScreenProps<'QuickPost'>) {
   const { timezone } = useReader();
   const now = useNow();
   const [chosen, choose] = useState<Occurrence>();
+
+  // "+" can be tapped before it is known that there is nothing to choose from.
+  const nothingSaved = useAppSelector(selectNothingSaved);
+  useEffect(() => {
+    if (nothingSaved && navigation.isFocused()) navigation.replace('RequestForm');
+  }, [nothingSaved, navigation]);
 
   const sections = useMemo(() => {
     const today = dateIn(now, timezone);

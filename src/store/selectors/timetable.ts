@@ -9,6 +9,7 @@ import { selectProfile, selectSavedClasses, selectStudios } from './account';
 import { selectPostedRequests } from './classes';
 import { selectGroups } from './groups';
 import { createListSelector } from './lists';
+import { selectTimetableStatus } from './standing';
 
 export const selectOwnClasses = createSelector([selectSavedClasses, selectStudios, selectGroups], ownClasses);
 
@@ -25,3 +26,6 @@ export const selectTimetableClash = createSelector(
 export const selectAway = createListSelector([selectProfile, selectNow], (profile, now) =>
   comingAway(profile?.away ?? [], now),
 );
+
+export const selectNothingSaved = (state: RootState) =>
+  selectTimetableStatus(state) === 'ready' && selectSavedClasses(state).length === 0;
