@@ -9,6 +9,7 @@ import {
   idInput,
   paragraphInput,
   timezoneInput,
+  typedCurrencyInput,
   userIdInput,
 } from './inputs';
 import { LIMITS } from './limits';
@@ -56,7 +57,7 @@ export const ACTIONS = {
   updateGroup: group.extend({
     name: groupNameInput.optional(),
     timezone: timezoneInput.optional(),
-    currency: currencyInput.optional(),
+    currency: typedCurrencyInput.optional(),
     priority_window_min: headStartInput.optional(),
   }),
   handOverGroup: member,

@@ -76,6 +76,19 @@ export const currencyInput = z
   .toUpperCase()
   .regex(/^[A-Z]{3}$/, 'Currency is a three-letter code such as USD.');
 
+/** Intl prints the name of a currency that exists, and echoes any other code. */
+export const typedCurrencyInput = currencyInput.pipe(
+  z
+    .string()
+    .refine(
+      (currency) =>
+        !new Intl.NumberFormat('en', { style: 'currency', currency, currencyDisplay: 'name' })
+          .format(1)
+          .includes(currency),
+      'Currency is not a code that we know. Try one such as USD, EUR or GBP.',
+    ),
+);
+
 export const formatsInput = z
   .array(z.string().overwrite(oneLine).max(LIMITS.format, tooLong('A format', LIMITS.format)))
   .transform(tidyFormats)

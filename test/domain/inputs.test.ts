@@ -1,5 +1,12 @@
 import { describe, expect, test } from 'vitest';
-import { codeInput, emailInput, formatsInput, phoneInput, timezoneInput } from '../../domain/inputs';
+import {
+  codeInput,
+  emailInput,
+  formatsInput,
+  phoneInput,
+  timezoneInput,
+  typedCurrencyInput,
+} from '../../domain/inputs';
 import { formatMoney, payInput, plainAmount } from '../../domain/money';
 
 describe('pay', () => {
@@ -62,3 +69,12 @@ test('only a named time zone is taken', () =>
       (zone) => timezoneInput.safeParse(zone).success,
     ),
   ).toEqual(['Europe/Lisbon', 'UTC', 'Etc/GMT+5']));
+
+test('a mistyped currency is refused', () =>
+  expect([' eur', 'JPY', 'UDS', '$', ''].map((code) => typedCurrencyInput.safeParse(code).data)).toEqual([
+    'EUR',
+    'JPY',
+    undefined,
+    undefined,
+    undefined,
+  ]));
