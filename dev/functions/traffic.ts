@@ -17,16 +17,13 @@ export function recordQuery(query: object, log = process.env.UNDERSTUDY_QUERY_LO
 
 const countReads: Interceptor = (options, nextCall) => {
   let documents = 0;
+  traffic.reads++;
   return new InterceptingCall(nextCall(options), {
     start: (metadata, _listener, start) =>
       start(metadata, {
         onReceiveMessage(message: Record<string, unknown>, next) {
-          if (message.document ?? message.found ?? message.missing) documents++;
+          if ((message.document ?? message.found ?? message.missing) && ++documents > 1) traffic.reads++;
           next(message);
-        },
-        onReceiveStatus(status, next) {
-          traffic.reads += Math.max(documents, 1);
-          next(status);
         },
       }),
   });
