@@ -1,4 +1,4 @@
-import { endOf, MINUTE } from '../../domain/time';
+import { endOf, HOUR, MINUTE } from '../../domain/time';
 import { checkScreen, expect, phoneOf, pushesTo, server, test } from '../support/browser';
 import {
   agreeTo,
