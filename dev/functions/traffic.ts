@@ -15,7 +15,7 @@ export function recordQuery(query: object, log = process.env.UNDERSTUDY_QUERY_LO
   if (log) appendFileSync(log, `${JSON.stringify(query)}\n`);
 }
 
-const countReads: Interceptor = (options, nextCall) => {
+const watchReads: Interceptor = (options, nextCall) => {
   let documents = 0;
   traffic.reads++;
   return new InterceptingCall(nextCall(options), {
@@ -25,6 +25,15 @@ const countReads: Interceptor = (options, nextCall) => {
           if ((message.document ?? message.found ?? message.missing) && ++documents > 1) traffic.reads++;
           next(message);
         },
+        // The SDK retries a transaction that lost its lock only when told so in the real service's words.
+        onReceiveStatus: (status, next) =>
+          next({
+            ...status,
+            details: status.details.replace(
+              'Transaction is invalid or closed',
+              'The transaction has expired',
+            ),
+          }),
       }),
   });
 };
@@ -37,6 +46,6 @@ export const watchTraffic = {
     if (query) recordQuery(query);
     traffic.writes += writes?.length ?? 0;
     const reads = /\/(Run\w*Query|BatchGetDocuments)$/.test(call.methodDefinition.path);
-    return reads ? { ...call, callOptions: { ...call.callOptions, interceptors: [countReads] } } : call;
+    return reads ? { ...call, callOptions: { ...call.callOptions, interceptors: [watchReads] } } : call;
   },
 };
