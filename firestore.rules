@@ -54,6 +54,7 @@ service cloud.firestore {
 
     match /profiles/{userId} {
       allow get: if isMe(userId);
+      allow list: if isMe(resource.data.id);
       allow create, update: if isMe(userId)
         && incoming().keys().hasOnly([
           'id', 'display_name', 'formats', 'timezone', 'hour12', 'push_token', 'calendar_sync', 'phone',

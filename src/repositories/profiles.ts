@@ -1,15 +1,17 @@
-import { doc, setDoc, updateDoc } from 'firebase/firestore';
+import { doc, setDoc, updateDoc, where } from 'firebase/firestore';
 import { profileInput } from '../../domain/accountInputs';
 import { type Profile, profileSchema } from '../../domain/model/people';
 import type { Backend } from './backend';
 import { inTime } from './failures';
-import { documentAt } from './source';
+import { queryOf } from './source';
 
 export type ProfileChanges = Partial<Omit<Profile, 'id' | 'created_at'>>;
 
 const tidy = (changes: ProfileChanges) => ({ ...changes, ...profileInput.partial().parse(changes) });
 
-export const profileOf = (uid: string) => documentAt('profile', profileSchema, `profiles/${uid}`);
+/** A query, since a listener on a missing document can overlook its creation and strand a new account. */
+export const profileOf = (uid: string) =>
+  queryOf('profile', profileSchema, 'profiles', [where('id', '==', uid)]);
 
 export const createProfile = ({ firestore }: Backend, id: string, fields: ProfileChanges, now: number) =>
   inTime(

@@ -138,6 +138,7 @@ export const TABLE: Record<string, Row[]> = {
   profiles: [
     get('profiles/member', ['member']),
     list('profiles', {}, []),
+    list('profiles', { id: 'member' }, ['member']),
     set('profiles/invitee', { ...PROFILE, id: 'invitee' }, ['invitee']),
     update('profiles/member', { display_name: 'Mia B' }, ['member']),
     remove('profiles/member', []),
