@@ -24,6 +24,8 @@ export {
   selectDashboardStatus,
   selectFeedStatus,
   selectGroupsStatus,
+  selectKnowsAllGroups,
+  selectKnowsAllOpen,
   selectTimetableStatus,
 } from './selectors/standing';
 export { selectToday } from './selectors/today';

@@ -4,17 +4,26 @@ import { useStore } from 'react-redux';
 import type { Notification } from '../../../domain/model/notifications';
 import { useToast } from '../../components/common';
 import { useOpenPath } from '../../links';
-import { type RootState, selectGroups, selectInvites, selectOpenRequests, useAction } from '../../store';
+import {
+  type RootState,
+  selectGroups,
+  selectInvites,
+  selectKnowsAllGroups,
+  selectKnowsAllOpen,
+  selectOpenRequests,
+  useAction,
+} from '../../store';
 
 /** A single class explains itself on its own screen. A list would only be silently empty. */
 function whyGone(state: RootState, { invite, request_id, request_ids }: Notification) {
   if (invite) {
-    if (selectInvites(state).some(({ id }) => id === invite.id)) return null;
+    if (!selectKnowsAllGroups(state) || selectInvites(state).some(({ id }) => id === invite.id)) return null;
     const joined = selectGroups(state).some(({ name }) => name === invite.group_name);
     return joined ? null : 'That invite was answered, withdrawn or has lapsed.';
   }
-  const anyOpen = selectOpenRequests(state).some(({ id }) => request_ids.includes(id));
-  return request_id || anyOpen ? null : 'None of those classes is open any more.';
+  const mayBeOpen =
+    !selectKnowsAllOpen(state) || selectOpenRequests(state).some(({ id }) => request_ids.includes(id));
+  return request_id || mayBeOpen ? null : 'None of those classes is open any more.';
 }
 
 export function useOpenAlert() {

@@ -106,6 +106,11 @@ const selectOpenKeys = keysOf(['memberships', 'open', 'posted']);
 /** While this holds, a request that is in none of the lists is not open. */
 export const selectKnowsAllOpen = (state: RootState) => selectAllLive(state, selectOpenKeys(state));
 
+const selectGroupKeys = keysOf(['memberships', 'group', 'invites']);
+
+/** The same, for groups and invites. */
+export const selectKnowsAllGroups = (state: RootState) => selectAllLive(state, selectGroupKeys(state));
+
 export const selectDashboardStatus = statusOf('memberships', 'posted', 'covers');
 export const selectFeedStatus = statusOf('memberships', 'open', 'passes');
 export const selectGroupsStatus = statusOf('memberships', 'group', 'invites');
