@@ -18,13 +18,13 @@ test('Acceptance 11: the door code never reaches a member who does not hold the 
     const realFetch = fetch;
     globalThis.fetch = async (...request) => {
       const response = await realFetch(...request);
-      const sink = new WritableStream({ write: (text) => void globalThis.noteReceived(text) });
-      response
-        .clone()
-        .body?.pipeThrough(new TextDecoderStream())
-        .pipeTo(sink)
-        .catch(() => 'The app closed the stream.');
-      return response;
+      const relay = new TransformStream({
+        transform(chunk, onward) {
+          void globalThis.noteReceived(new TextDecoder().decode(chunk));
+          onward.enqueue(chunk);
+        },
+      });
+      return new Response(response.body?.pipeThrough(relay), response);
     };
   });
   page.on('requestfinished', async (sent) => {
