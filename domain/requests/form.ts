@@ -42,13 +42,16 @@ export function toText(known: Known, { timezone, currency }: Locality): ClassTex
 
 const USUAL_DURATION = 60;
 
-/** What a form for an unposted class opens with. A group that was left is dropped, and an only group chosen. */
+/**
+ * What a form for an unposted class opens with. An only group is chosen, but never in place of one that
+ * was left: the door code would go to people it was not meant for.
+ */
 export function openingText(
   known: Known & { currency?: string | null },
   groups: readonly Group[],
   locality: Locality,
 ): ClassText {
-  const group = groups.length === 1 ? groups[0] : groups.find(({ id }) => id === known.group_id);
+  const group = groups.find(({ id }) => (known.group_id ? id === known.group_id : groups.length === 1));
   const { currency } = group ?? locality;
   const pay_minor = payIn(currency, { pay_minor: null, currency: null, ...known });
   return toText(

@@ -86,3 +86,8 @@ test('an abandoned edit does not undo a newer change', () => {
     title: 'Yin',
   });
 });
+
+test('a class never moves to another group by itself', () => {
+  const groupOf = (group_id) => openingText({ group_id }, [{ ...newYork, id: 'barre' }], newYork).group_id;
+  expect([null, 'barre', 'yoga'].map(groupOf)).toEqual(['barre', 'barre', '']);
+});

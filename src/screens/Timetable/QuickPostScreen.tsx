@@ -8,25 +8,17 @@ import {
 } from '../../../domain/timetable/occurrences';
 import { Button, List, Row, Screen } from '../../components/common';
 import { sectionsByDate } from '../../components/days';
-import { listState } from '../../components/listState';
 import type { ScreenProps } from '../../routes';
-import {
-  selectNothingSaved,
-  selectOwnClasses,
-  selectTimetableStatus,
-  useAppSelector,
-  useNow,
-  useReader,
-  useRetry,
-} from '../../store';
+import { selectNothingSaved, selectOwnClasses, useAppSelector, useNow, useReader } from '../../store';
 import { OccurrenceCard } from './OccurrenceCard';
 import { QuickPostSheet } from './QuickPostSheet';
+import { useTimetableState } from './useTimetableState';
 
 const DAYS_SHOWN = 14;
 
 export function QuickPostScreen({ navigation }: ScreenProps<'QuickPost'>) {
   const classes = useAppSelector(selectOwnClasses);
-  const state = listState({ status: useAppSelector(selectTimetableStatus), retry: useRetry() });
+  const state = useTimetableState();
   const { timezone } = useReader();
   const now = useNow();
   const [chosen, choose] = useState<Occurrence>();

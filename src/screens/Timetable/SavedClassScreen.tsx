@@ -14,13 +14,14 @@ import { ClassFields } from '../../components/classForm/ClassFields';
 import { FaultsNotice, RestoredNotice } from '../../components/classForm/notices';
 import { type ClassForm, useClassForm, useLocality } from '../../components/classForm/useClassForm';
 import { useSaveClass } from '../../components/classForm/useSaveClass';
-import { Card, Chips, FieldFrame, Screen, SwitchField } from '../../components/common';
+import { Card, Chips, FieldFrame, Placeholder, Screen, SwitchField } from '../../components/common';
 import { NoGroupState } from '../../components/NoGroupState';
 import { Submit } from '../../components/Submit';
 import { WallClockField } from '../../components/WallClockPicker';
 import type { ScreenProps } from '../../routes';
 import { useServices } from '../../services';
 import { selectGroups, selectOwnClasses, selectSaved, useAppSelector } from '../../store';
+import { useTimetableState } from './useTimetableState';
 import { sampleDate, weekdayName, WEEKDAYS } from './week';
 
 const DAY_OPTIONS = WEEKDAYS.map((weekday) => ({
@@ -54,7 +55,7 @@ function SlotField({ form }: { form: ClassForm }) {
   );
 }
 
-export function SavedClassScreen({ route, navigation }: ScreenProps<'SavedClass'>) {
+function SavedClassForm({ route, navigation }: ScreenProps<'SavedClass'>) {
   const { clock, device } = useServices();
   const groups = useAppSelector(selectGroups);
   const saved = useAppSelector(selectSaved);
@@ -140,6 +141,19 @@ export function SavedClassScreen({ route, navigation }: ScreenProps<'SavedClass'
           onDone={leave}
         />
       )}
+    </Screen>
+  );
+}
+
+/** The form fixes its opening values when it mounts, so it waits for every group and studio. */
+export function SavedClassScreen(props: ScreenProps<'SavedClass'>) {
+  const state = useTimetableState();
+  const [opened, setOpened] = useState(false);
+  if (!opened && !state.loading && !state.error) setOpened(true);
+  if (opened) return <SavedClassForm {...props} />;
+  return (
+    <Screen title="Class">
+      <Placeholder {...state} />
     </Screen>
   );
 }

@@ -15,12 +15,11 @@ import {
   selectGroups,
   selectOwnClasses,
   selectSaved,
-  selectTimetableStatus,
   useAppSelector,
   usePastRequests,
   useReader,
-  useRetry,
 } from '../../store';
+import { useTimetableState } from './useTimetableState';
 import { weekdayName } from './week';
 
 interface Props {
@@ -29,9 +28,6 @@ interface Props {
 }
 
 const idOf = ({ id }: { id: string }) => id;
-
-const useTimetableState = () =>
-  listState({ status: useAppSelector(selectTimetableStatus), retry: useRetry() });
 
 function OwnClassCard({ taught }: { taught: OwnClass }) {
   const navigation = useNavigation();
