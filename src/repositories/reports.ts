@@ -4,7 +4,6 @@ import {
   doc,
   getAggregateFromServer,
   query,
-  type QueryConstraint,
   sum,
   where,
   writeBatch,
