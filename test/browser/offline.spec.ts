@@ -183,3 +183,17 @@ test(
     expect(await shownPaths()).not.toContain(`after-cover/${covered.id}`);
   },
 );
+
+test('Wi-Fi that starts to hang while the app is open shows as offline, until it answers again', async ({
+  cast,
+  open,
+}) => {
+  const { ben } = await studio(cast);
+  const page = await open(ben, { path: '/feed' });
+  await expect(button(page, 'Claim')).toBeEnabled();
+
+  const restore = await cutOff(page, 'hang');
+  await expect(text(page, 'Connect to claim')).toBeVisible({ timeout: 90_000 });
+  await restore();
+  await expect(button(page, 'Claim')).toBeEnabled();
+});
