@@ -4,7 +4,7 @@ import { defineConfig } from 'vitest/config';
 const SUITES = ['domain', 'store', 'tools', 'rules', 'functions', 'model', 'indexes', 'release'];
 
 /** The release suite starts emulators of its own, clear of any that are running. */
-const releaseEnv = { UNDERSTUDY_PORT_OFFSET: String(Number(process.env.UNDERSTUDY_PORT_OFFSET ?? 0) + 60) };
+const releaseEnv = { UNDERSTUDY_PORT_OFFSET: String(Number(process.env.UNDERSTUDY_PORT_OFFSET ?? 0) + 70) };
 
 export default defineConfig({
   test: {
