@@ -1,7 +1,9 @@
 import { createCast } from '../../dev/sample/cast';
 import { formatMonth, monthAt, shiftMonth, wholeMonth } from '../../domain/periods';
 import { DAY, instantOf } from '../../domain/time';
-import { sweep } from '../../functions/src/sweep';
+import { advance } from '../../domain/requests/clock';
+import { requests } from '../../functions/src/data/collections';
+import { applyToEach } from '../../functions/src/requests/changing';
 import { checkScreen, expect, phoneOf, pushesTo, server, test, ZONE } from '../support/browser';
 import { answer, button, isOn, openGroup, sees, tap } from './steps';
 
@@ -39,7 +41,9 @@ async function workedExample() {
   await cast.claim(cal, released);
   await cast.act(ana, 'cancelRequest', { request_id: cancelled.id });
   now = instantOf(LAST_DAY, '23:59', ZONE);
-  await sweep({ ...server, now: async () => now });
+  // Not a whole sweep: on this clock it would take other tests' events under leases that have run out.
+  const theirs = requests(server.db).where('poster_id', 'in', [ana.uid, cal.uid]);
+  await applyToEach({ ...server, now: async () => now }, theirs, advance);
   await cast.act(ana, 'markNoShow', { request_id: noShow.id });
   await cast.act(cal, 'deleteGroup', { group_id: paris });
   return { ana, zoe };
