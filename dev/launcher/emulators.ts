@@ -16,7 +16,10 @@ export const EMULATOR_PORTS = [...EMULATORS, 'websocket', 'inspector'] as const;
 export interface EmulatorOptions {
   /** Holds the built functions in `functions/`, and receives the configuration and the logs. */
   folder: string;
-  /** A worker per concurrent call (150 MB and a cold start each), in place of one call at a time. */
+  /**
+   * A worker per concurrent call (150 MB and a cold start each), in place of one call at a time in one
+   * process, where a busy machine can hand a call to the function that ran before it.
+   */
   concurrent?: boolean;
   importFrom?: string;
 }

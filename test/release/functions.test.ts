@@ -59,7 +59,7 @@ beforeAll(async () => {
   const folder = mkdtempSync(path.join(tmpdir(), 'understudy-release-'));
   onStop(() => rmSync(folder, { recursive: true }));
   copyDeployment(path.join(folder, 'functions'), await startMailServer());
-  await startEmulators({ folder });
+  await startEmulators({ folder, concurrent: true });
 }, 300_000);
 afterAll(cleanUp);
 

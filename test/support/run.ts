@@ -19,7 +19,15 @@ async function serve(shift: number, ...flags: string[]) {
   const { stop } = await startProgram(
     {
       name: 'The test backend',
-      command: [process.execPath, '--import', 'tsx', 'test/support/serve.ts', '--built-once', ...flags],
+      command: [
+        process.execPath,
+        '--import',
+        'tsx',
+        'test/support/serve.ts',
+        '--built-once',
+        '--concurrent',
+        ...flags,
+      ],
       cwd: fromRoot(),
       log: scratch('test', `serve-${shift}.log`),
       env,
@@ -31,7 +39,7 @@ async function serve(shift: number, ...flags: string[]) {
 
 async function serverAndNativeSuites() {
   const [{ env, stop }] = await Promise.all([
-    serve(20, '--backend-only', '--concurrent'),
+    serve(20, '--backend-only'),
     runSuite('jest', ['--maxWorkers=2', '--silent']),
   ]);
   await runSuite(
