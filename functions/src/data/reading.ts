@@ -10,8 +10,11 @@ import * as logger from 'firebase-functions/logger';
 import type { Server } from '../server';
 
 /** The body can run more than once, each time with the time at which that run began. */
-export const transact = <T>(server: Server, body: (tx: Transaction, now: number) => Promise<T>) =>
-  server.db.runTransaction(async (tx) => body(tx, await server.now()));
+export const transact = <T>(
+  server: Server,
+  body: (tx: Transaction, now: number) => Promise<T>,
+  options: { maxAttempts?: number } = {},
+) => server.db.runTransaction(async (tx) => body(tx, await server.now()), options);
 
 /** Looks up one of the documents that `readAll` fetched. */
 export type Fetched = <T>(ref: DocumentReference<T>) => T | undefined;

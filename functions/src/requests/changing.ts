@@ -5,7 +5,8 @@ import type { Change } from '../../../domain/requests/change';
 import type { Consequence } from '../../../domain/requests/departures';
 import type { Viewer } from '../../../domain/requests/permissions';
 import { historyOf, membershipOf } from '../data/collections';
-import { type Fetched, inPages, readAll, transact, wellFormed } from '../data/reading';
+import { contend } from '../data/contention';
+import { type Fetched, inPages, readAll, wellFormed } from '../data/reading';
 import type { Caller, Server } from '../server';
 import { commit } from './commit';
 import { readPublished } from './loading';
@@ -29,7 +30,7 @@ export const actOn = (
   decide: (situation: Situation) => Promise<Change | null> | Change | null,
   alsoRead: (request: ClassRequest) => DocumentReference<unknown>[] = () => [],
 ) =>
-  transact(server, async (tx, now) => {
+  contend(server, requestId, async (tx, now) => {
     const { db } = server;
     const [request = refuse('not_found')] = await readPublished(db, tx, [requestId]);
     const ownMembership = membershipOf(db, request.group_id, uid);
